@@ -1,0 +1,32 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rotalift.database import Base
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # NULL once deletion is requested, which frees the address before the erasure job runs.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    deleted_at: Mapped[datetime | None]
+
+    # Non-NULL also means that the one-time trial is used.
+    trial_ends_at: Mapped[datetime | None]
+    member_until: Mapped[datetime | None]
+
+    sync_consent: Mapped[bool] = mapped_column(default=False)
+    score_sharing_consent: Mapped[bool] = mapped_column(default=False)
+    health_consent: Mapped[bool] = mapped_column(default=False)
+    ai_sharing_consent: Mapped[bool | None]
+    # The provider name that the user saw when answering ai_sharing_consent.
+    ai_consent_provider_name: Mapped[str | None]
+
+    def is_member(self, now: datetime) -> bool:
+        return self.member_until is not None and self.member_until > now

@@ -1,0 +1,54 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import httpx
+from fastapi import FastAPI
+from limits.aio.storage import RedisStorage
+from limits.aio.strategies import MovingWindowRateLimiter
+from redis.asyncio import Redis
+
+from rotalift.auth.mailer import Mailer
+from rotalift.database import create_engine, create_session_factory
+from rotalift.error_handlers import register_error_handlers
+from rotalift.resources import Resources
+from rotalift.router import router
+from rotalift.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+def create_app(settings: Settings, mailer: Mailer, ai_client: httpx.AsyncClient) -> FastAPI:
+    engine = create_engine(settings)
+    redis = Redis.from_url(
+        str(settings.redis_url),
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    rate_limit_storage = RedisStorage(
+        f"async+{settings.redis_url}",
+        implementation="redispy",
+        key_prefix=f"{settings.redis_key_prefix}:limits",
+        connection_pool=redis.connection_pool,
+    )
+
+    @asynccontextmanager
+    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await ai_client.aclose()
+        await redis.aclose()
+        await engine.dispose()
+
+    app = FastAPI(lifespan=lifespan, openapi_url=None)
+    app.state.resources = Resources(
+        settings=settings,
+        mailer=mailer,
+        ai_client=ai_client,
+        session_factory=create_session_factory(engine),
+        redis=redis,
+        rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+    )
+    register_error_handlers(app)
+    app.include_router(router)
+    return app

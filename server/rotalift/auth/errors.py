@@ -1,0 +1,11 @@
+from rotalift.errors import ApiError
+
+
+class InvalidTokenError(ApiError):
+    status_code = 401
+    code = "invalid_token"
+
+
+class AccountDeletedError(ApiError):
+    status_code = 401
+    code = "account_deleted"

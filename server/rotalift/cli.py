@@ -1,0 +1,13 @@
+"""Operator commands: `python -m rotalift.cli --help`."""
+
+import typer
+
+from rotalift.challenges.commands import commands as report_commands
+from rotalift.entitlements.commands import commands as membership_commands
+
+cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(membership_commands, name="membership")
+cli.add_typer(report_commands, name="reports")
+
+if __name__ == "__main__":
+    cli()

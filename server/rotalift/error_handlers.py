@@ -1,0 +1,56 @@
+"""Maps every exception to an ErrorResponse."""
+
+import logging
+from collections.abc import Mapping
+from http import HTTPStatus
+
+import asyncpg
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from redis.exceptions import RedisError
+from sqlalchemy import exc
+from starlette.exceptions import HTTPException
+
+from rotalift.errors import ApiError, ErrorResponse
+
+logger = logging.getLogger(__name__)
+
+CONNECTION_ERRORS = (
+    OSError,
+    RedisError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.CannotConnectNowError,
+    exc.InterfaceError,
+    exc.OperationalError,
+    exc.TimeoutError,
+)
+
+
+def build_error_response(
+    status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=message)
+    return JSONResponse(body.model_dump(), status_code, headers)
+
+
+async def handle_error(request: Request, error: Exception) -> JSONResponse:
+    if isinstance(error, ApiError):
+        return build_error_response(error.status_code, error.code, str(error))
+    if isinstance(error, RequestValidationError):
+        issue = error.errors()[0]
+        location = ".".join(str(part) for part in issue["loc"])
+        return build_error_response(422, "invalid_request", f"{location}: {issue['msg']}")
+    if isinstance(error, HTTPException):
+        code = HTTPStatus(error.status_code).name.lower()
+        return build_error_response(error.status_code, code, error.detail, error.headers)
+    if isinstance(error, CONNECTION_ERRORS):
+        logger.error("%s failed with %s", request.url.path, type(error).__name__)
+        return build_error_response(503, "service_unavailable", "a backing service is unreachable")
+    return build_error_response(500, "internal_error", "unexpected server error")
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    handled_types = (ApiError, RequestValidationError, HTTPException, *CONNECTION_ERRORS, Exception)
+    for error_type in handled_types:
+        app.add_exception_handler(error_type, handle_error)

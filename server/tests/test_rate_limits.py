@@ -1,0 +1,13 @@
+import pytest
+from limits import parse
+
+from rotalift.rate_limits import RateLimitedError, enforce_rate_limit
+
+
+async def test_refuses_a_call_above_the_limit(app):
+    arguments = {"resources": app.state.resources, "limit": parse("1/hour"), "action": "join"}
+    await enforce_rate_limit(**arguments, subject="first")
+    await enforce_rate_limit(**arguments, subject="second")
+
+    with pytest.raises(RateLimitedError):
+        await enforce_rate_limit(**arguments, subject="first")
