@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const PREFERENCES_ID = 'preferences';
+
+/** An absent weekday or unit follows the phone's locale. An absent reminder is off. */
+export const preferencesSchema = z.object({
+  id: z.literal(PREFERENCES_ID),
+  hasOnboarded: z.boolean(),
+  themeMode: z.enum(['system', 'light', 'dark']),
+  calendarView: z.enum(['month', 'week']),
+  firstWeekday: z.int().min(0).max(6).optional(),
+  weightUnit: z.enum(['kg', 'lb']).optional(),
+  volumeUnit: z.enum(['ml', 'flOz']).optional(),
+  shiftReminderMinutes: z.int().positive().optional(),
+  workoutReminderMinutes: z.int().positive().optional(),
+  isRestSoundEnabled: z.boolean(),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+export type WeightUnit = NonNullable<Preferences['weightUnit']>;
+export type VolumeUnit = NonNullable<Preferences['volumeUnit']>;
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  id: PREFERENCES_ID,
+  hasOnboarded: false,
+  themeMode: 'system',
+  calendarView: 'month',
+  isRestSoundEnabled: false,
+};

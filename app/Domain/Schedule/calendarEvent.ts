@@ -1,0 +1,42 @@
+import type { IsoDate } from '@Utils/dates';
+import type { TimeSpan } from '@Utils/intervals';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { dateSchema, idSchema, timeSchema } from '../fieldSchemas';
+
+export const MAX_EVENT_TITLE_LENGTH = 80;
+
+export const calendarEventSchema = z.object({
+  id: idSchema,
+  title: z.string().min(1).max(MAX_EVENT_TITLE_LENGTH),
+  date: dateSchema,
+  start: timeSchema.optional(),
+  end: timeSchema.optional(),
+  type: z.enum(['personal', 'dayOff', 'vacation']),
+});
+
+export type CalendarEvent = z.infer<typeof calendarEventSchema>;
+export type TimeOffType = Exclude<CalendarEvent['type'], 'personal'>;
+
+export const EVENT_TYPES = {
+  personal: { label: 'Event', icon: 'star' },
+  dayOff: { label: 'Day off', icon: 'leaf' },
+  vacation: { label: 'Vacation', icon: 'airplane' },
+} as const;
+
+export function isTimedEvent(event: CalendarEvent): event is CalendarEvent & TimeSpan {
+  return event.start !== undefined && event.end !== undefined;
+}
+
+export function isTimeOff(event: CalendarEvent): boolean {
+  return event.type !== 'personal';
+}
+
+export function listTimeOffDates(events: readonly CalendarEvent[]): IsoDate[] {
+  return uniq(events.filter(isTimeOff).map((event) => event.date));
+}
+
+export function countVacationDays(events: readonly CalendarEvent[]): number {
+  return listTimeOffDates(events.filter((event) => event.type === 'vacation')).length;
+}

@@ -1,0 +1,32 @@
+import { DAYS_PER_WEEK } from '@Utils/dates';
+import { getSpanMinutes } from '@Utils/intervals';
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { dateSchema, idSchema } from '../fieldSchemas';
+import { shiftTemplateSchema } from './shift';
+
+export const MAX_CYCLE_DAYS = 28;
+
+export const patternSchema = z.object({
+  id: idSchema,
+  name: z.string().optional(),
+  cycleDays: z.int().min(1).max(MAX_CYCLE_DAYS),
+  /** A null slot is a day off. Slot 0 falls on `startDate`. */
+  slots: z.array(shiftTemplateSchema.nullable()),
+  startDate: dateSchema,
+  endDate: dateSchema,
+});
+
+export type Pattern = z.infer<typeof patternSchema>;
+
+/** Returns the cycle that starts at `startIndex`, which may exceed the cycle's length. */
+export function rotateSlots<Slot>(slots: readonly Slot[], startIndex: number): Slot[] {
+  const offset = startIndex % slots.length;
+  return [...slots.slice(offset), ...slots.slice(0, offset)];
+}
+
+export function calculateAverageWeeklyMinutes(slots: Pattern['slots']): number {
+  const cycleMinutes = sumBy(slots, (slot) => (slot ? getSpanMinutes(slot) - slot.breakMin : 0));
+  return (cycleMinutes * DAYS_PER_WEEK) / slots.length;
+}

@@ -1,0 +1,64 @@
+import { isOvernight, type TimeSpan } from '@Utils/intervals';
+import { pick, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { dateSchema, decimalSchema, idSchema, timeSchema } from '../fieldSchemas';
+
+export const MAX_NOTE_LENGTH = 500;
+
+export const shiftKindSchema = z.enum(['day', 'evening', 'night']);
+
+/** What a pattern slot or a preset repeats. */
+export const shiftTemplateSchema = z.object({
+  workplaceId: idSchema,
+  kind: shiftKindSchema,
+  start: timeSchema,
+  end: timeSchema,
+  breakMin: z.int().nonnegative(),
+});
+
+export const shiftSchema = shiftTemplateSchema.extend({
+  id: idSchema,
+  /** The date on which the shift starts. */
+  date: dateSchema,
+  status: z.enum(['scheduled', 'confirmed']),
+  note: z.string().optional(),
+  /** Removed when the shift is edited, so that ending its pattern keeps it. */
+  patternId: idSchema.optional(),
+  rateOverride: decimalSchema.optional(),
+});
+
+export type ShiftKind = z.infer<typeof shiftKindSchema>;
+export type ShiftTemplate = z.infer<typeof shiftTemplateSchema>;
+export type Shift = z.infer<typeof shiftSchema>;
+export type ShiftDraft = Omit<Shift, 'id'>;
+
+export const SHIFT_KINDS = {
+  day: { label: 'Day', letter: 'D', icon: 'sunny', start: '07:00', end: '15:00' },
+  evening: { label: 'Evening', letter: 'E', icon: 'partly-sunny', start: '15:00', end: '23:00' },
+  night: { label: 'Night', letter: 'N', icon: 'moon', start: '23:00', end: '07:00' },
+} as const;
+
+export const SHIFT_STATUS_LABELS: Record<Shift['status'], string> = {
+  scheduled: 'Scheduled',
+  confirmed: 'Confirmed',
+};
+
+/** Returns the usual name for a shift with these times. */
+export function inferShiftKind(span: TimeSpan): ShiftKind {
+  if (span.start < '04:00' || span.start >= '20:00') return 'night';
+  if (span.start < '13:00') return 'day';
+  return isOvernight(span) && span.end > '03:00' ? 'night' : 'evening';
+}
+
+export function getShiftTemplate(shift: ShiftTemplate): ShiftTemplate {
+  return pick(shift, ['workplaceId', 'kind', 'start', 'end', 'breakMin']);
+}
+
+export function buildScheduledDraft(template: ShiftTemplate, date: string): ShiftDraft {
+  return { ...getShiftTemplate(template), date, status: 'scheduled' };
+}
+
+export function sortByStart<Item extends ShiftDraft>(shifts: readonly Item[]): Item[] {
+  return sortBy(shifts, ['date', 'start', 'workplaceId']);
+}

@@ -1,0 +1,1 @@
+export type ExerciseRouteParams = { Exercises: undefined; ExerciseDetail: { exerciseId: string } };

@@ -1,0 +1,1 @@
+export type FoodRouteParams = { FoodSearch: { date: string }; Water: { date: string } };

@@ -1,0 +1,5 @@
+export type SessionRouteParams = {
+  SessionEditor: { date: string } | { sessionId: string };
+  Session: { sessionId: string };
+  WorkoutHistory: undefined;
+};

@@ -1,0 +1,5 @@
+export type WorkoutRouteParams = {
+  WorkoutProfile: undefined;
+  PlanPreview: undefined;
+  ConflictReview: undefined;
+};

@@ -1,0 +1,109 @@
+import Decimal from 'decimal.js';
+import { memoize } from 'es-toolkit';
+
+import type { ClockTime } from './clockTimes';
+import type { DateRange, IsoDate } from './dates';
+import type { TimeSpan } from './intervals';
+
+const DATE_STYLES = {
+  /** Wednesday 3 March */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Wed 3 Mar */
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** 3 Mar 2027 */
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  month: { month: 'short' },
+  year: { year: 'numeric' },
+  weekday: { weekday: 'short' },
+  weekdayLong: { weekday: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const RATE_FRACTION_DIGITS = 4;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatters {
+  formatDate(date: IsoDate, style: DateStyle): string;
+  formatDateRange(dateRange: DateRange): string;
+  formatTime(time: ClockTime): string;
+  /** For an axis: "15:00" or "3 PM". */
+  formatHour(hour: number): string;
+  formatTimeSpan(span: TimeSpan): string;
+  formatNumber(value: number, maxFractionDigits?: number): string;
+  /** Rounds half-up to the currency's minor unit. */
+  formatMoney(amount: Decimal | string, currency: string): string;
+  /** Keeps up to four decimals, as hourly rates on payslips do. */
+  formatRate(rate: Decimal | string, currency: string): string;
+}
+
+/** Rounds in decimal first; the conversion to a number then only carries the digits to Intl. */
+function formatDecimal(amount: Decimal | string, format: Intl.NumberFormat): string {
+  const { maximumFractionDigits = 0 } = format.resolvedOptions();
+  return format.format(
+    new Decimal(amount).toDecimalPlaces(maximumFractionDigits, Decimal.ROUND_HALF_UP).toNumber(),
+  );
+}
+
+export function createFormatters(locale: {
+  languageTag: string;
+  uses24HourClock: boolean;
+}): Formatters {
+  const { languageTag, uses24HourClock } = locale;
+
+  // Dates and clock times have no zone. Parsing and formatting both in UTC leaves them unchanged.
+  const getDateFormat = memoize(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(languageTag, {
+        ...DATE_STYLES[style],
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      }),
+  );
+  const getTimeFormat = memoize(
+    (hasMinutes: boolean) =>
+      new Intl.DateTimeFormat(languageTag, {
+        hour: uses24HourClock ? '2-digit' : 'numeric',
+        minute: hasMinutes ? '2-digit' : undefined,
+        hourCycle: uses24HourClock ? 'h23' : 'h12',
+        timeZone: 'UTC',
+      }),
+  );
+  const getNumberFormat = memoize(
+    (maximumFractionDigits: number) =>
+      new Intl.NumberFormat(languageTag, { maximumFractionDigits }),
+  );
+  const getMoneyFormat = memoize(
+    (currency: string) => new Intl.NumberFormat(languageTag, { style: 'currency', currency }),
+  );
+  const getRateFormat = memoize(
+    (currency: string) =>
+      new Intl.NumberFormat(languageTag, {
+        style: 'currency',
+        currency,
+        maximumFractionDigits: RATE_FRACTION_DIGITS,
+      }),
+  );
+
+  const formatDate: Formatters['formatDate'] = (date, style) =>
+    getDateFormat(style).format(new Date(date));
+  const formatTime: Formatters['formatTime'] = (time) =>
+    getTimeFormat(true).format(new Date(`2000-01-01T${time}:00Z`));
+
+  return {
+    formatDate,
+    formatTime,
+    formatDateRange: ({ startDate, endDate }) => {
+      const isSameYear = formatDate(startDate, 'year') === formatDate(endDate, 'year');
+      const startStyle = isSameYear ? 'dayMonth' : 'withYear';
+      return `${formatDate(startDate, startStyle)} – ${formatDate(endDate, 'withYear')}`;
+    },
+    formatHour: (hour) => getTimeFormat(uses24HourClock).format(Date.UTC(2000, 0, 1, hour)),
+    formatTimeSpan: ({ start, end }) => `${formatTime(start)} – ${formatTime(end)}`,
+    formatNumber: (value, maxFractionDigits = 0) =>
+      getNumberFormat(maxFractionDigits).format(value),
+    formatMoney: (amount, currency) => formatDecimal(amount, getMoneyFormat(currency)),
+    formatRate: (rate, currency) => formatDecimal(rate, getRateFormat(currency)),
+  };
+}
