@@ -1,0 +1,46 @@
+import { useServices } from '@Contexts/ServicesContext';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { RecordChange } from '@Stores/recordChanges';
+import { useRef } from 'react';
+
+import { useCommitChanges } from './useCommitChanges';
+
+export interface EditorScreen {
+  /** Closes the screen if `changes` are saved, and otherwise keeps the form. */
+  commitAndClose(changes: readonly RecordChange[], undoMessage?: string): void;
+  /** Closes the screen without asking. */
+  closeScreen(): void;
+}
+
+/** Asks before the user leaves unsaved input, and ignores a second tap on Save. */
+export function useEditorScreen(isDirty: boolean): EditorScreen {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const commitChanges = useCommitChanges();
+  const isClosingRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const canLeave =
+      isClosingRef.current ||
+      (await dialogs.showDialog({
+        title: 'Discard your changes?',
+        message: "What you've entered here hasn't been saved.",
+        actions: [{ value: 'discard', label: 'Discard', isDestructive: true }],
+        cancelLabel: 'Keep editing',
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  const closeScreen = (): void => {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    navigation.goBack();
+  };
+
+  return {
+    closeScreen,
+    commitAndClose(changes, undoMessage) {
+      if (!isClosingRef.current && commitChanges(changes, undoMessage)) closeScreen();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export interface ClockService {
+  /** Returns epoch milliseconds. */
+  getTime(): number;
+}

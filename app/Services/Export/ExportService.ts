@@ -1,0 +1,19 @@
+export interface PdfDocument {
+  fileName: string;
+  html: string;
+  /** In points, at 72 per inch. */
+  page: { width: number; height: number; margin: number };
+}
+
+export interface TextFile {
+  fileName: string;
+  mimeType: 'text/csv' | 'text/calendar';
+  content: string;
+}
+
+/** Each method opens the system share sheet, and resolves if the user cancels it. */
+export interface ExportService {
+  sharePdf(document: PdfDocument): Promise<void>;
+  shareTextFile(file: TextFile): Promise<void>;
+  shareMessage(message: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface HapticService {
+  playLightImpact(): void;
+}

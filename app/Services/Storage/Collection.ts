@@ -1,0 +1,20 @@
+import type { IsoDate } from '@Utils/dates';
+import type { z } from 'zod';
+
+export interface StoredRecord {
+  id: string;
+}
+
+export interface Collection<Item extends StoredRecord> {
+  /** Part of every storage key, so renaming needs a migration. */
+  name: string;
+  /**
+   * - `device`: in device storage, shared by every account on the phone.
+   * - `deviceAccount`: in device storage, per account. For account text derived from shifts.
+   * - `account`: in the storage of the signed-in account or the guest.
+   */
+  scope: 'device' | 'deviceAccount' | 'account';
+  schema: z.ZodType<Item>;
+  /** Puts the date in the key, so that reading a date range parses only its records. */
+  getDate?(record: Item): IsoDate;
+}

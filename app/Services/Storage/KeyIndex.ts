@@ -1,0 +1,64 @@
+import type { IsoDate } from '@Utils/dates';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
+
+export const UNDATED_PARTITION = 'undated';
+export const TOMBSTONE_PARTITION = 'deleted';
+
+function isDatePartition(partition: string): boolean {
+  return partition !== UNDATED_PARTITION && partition !== TOMBSTONE_PARTITION;
+}
+
+/** Groups one collection's keys by id and by partition: a date, undated or tombstone. */
+export class KeyIndex {
+  private readonly partitionById = new Map<string, string>();
+  private readonly idsByPartition = new Map<string, Set<string>>();
+  private sortedDates: IsoDate[] | undefined;
+
+  getPartition(id: string): string | undefined {
+    return this.partitionById.get(id);
+  }
+
+  listAllIds(): string[] {
+    return [...this.partitionById.keys()];
+  }
+
+  listIds(partition: string): string[] {
+    return [...(this.idsByPartition.get(partition) ?? [])];
+  }
+
+  /** Returns the dates that have records, in ascending order. */
+  listDates(): readonly IsoDate[] {
+    this.sortedDates ??= [...this.idsByPartition.keys()].filter(isDatePartition).sort();
+    return this.sortedDates;
+  }
+
+  setPartition(id: string, partition: string): void {
+    if (this.partitionById.get(id) === partition) return;
+    this.removeId(id);
+    this.partitionById.set(id, partition);
+
+    const ids = this.idsByPartition.get(partition);
+    if (ids) {
+      ids.add(id);
+      return;
+    }
+    this.idsByPartition.set(partition, new Set([id]));
+    if (isDatePartition(partition)) {
+      this.sortedDates?.splice(sortedIndex(this.sortedDates, partition), 0, partition);
+    }
+  }
+
+  removeId(id: string): void {
+    const partition = this.partitionById.get(id);
+    if (partition === undefined) return;
+    this.partitionById.delete(id);
+
+    const ids = this.idsByPartition.get(partition);
+    ids?.delete(id);
+    if (ids?.size) return;
+    this.idsByPartition.delete(partition);
+    if (isDatePartition(partition)) {
+      this.sortedDates?.splice(sortedIndex(this.sortedDates, partition), 1);
+    }
+  }
+}

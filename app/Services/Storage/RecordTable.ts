@@ -1,0 +1,142 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { Collection, StoredRecord } from './Collection';
+import { KeyIndex, TOMBSTONE_PARTITION, UNDATED_PARTITION } from './KeyIndex';
+import type { KeyValueStorage } from './StorageService';
+
+/** The stored value of one key. A null `record` is a tombstone. */
+export interface Entry<Item> {
+  /** Epoch milliseconds. */
+  updatedAt: number;
+  record: Item | null;
+}
+
+export interface TableContext {
+  storage: KeyValueStorage;
+  keyPrefix: string;
+  getTime(): number;
+  onUnreadableKey(key: string): void;
+}
+
+/** Stores one collection as `<name>/<partition>/<id>` keys, and parses each on first use. */
+export class RecordTable<Item extends StoredRecord> {
+  private readonly entryCache = new Map<string, Entry<Item> | undefined>();
+  private readonly listeners = new Set<() => void>();
+  private readonly entrySchema: z.ZodType<Entry<Item>>;
+  private keyIndex: KeyIndex | undefined;
+
+  constructor(
+    private readonly collection: Collection<Item>,
+    private readonly context: TableContext,
+  ) {
+    this.entrySchema = z.object({ updatedAt: z.number(), record: collection.schema.nullable() });
+  }
+
+  /** Calls `listener` after each write. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  getIndex(): KeyIndex {
+    this.keyIndex ??= this.loadIndex();
+    return this.keyIndex;
+  }
+
+  /** Returns undefined for an id that is absent or unreadable. */
+  getEntry(id: string): Entry<Item> | undefined {
+    const partition = this.getIndex().getPartition(id);
+    if (partition === undefined) return undefined;
+    if (!this.entryCache.has(id)) this.entryCache.set(id, this.readEntry(partition, id));
+    return this.entryCache.get(id);
+  }
+
+  /** Saves a local edit, or a deletion if `record` is null. */
+  writeRecord(id: string, record: Item | null): void {
+    const previousUpdatedAt = this.getEntry(id)?.updatedAt ?? 0;
+    const updatedAt = Math.max(this.context.getTime(), previousUpdatedAt + 1);
+    this.writeEntry(id, { updatedAt, record });
+  }
+
+  /** Saves `entry` with its own `updatedAt`. */
+  writeEntry(id: string, entry: Entry<Item>): void {
+    const { storage } = this.context;
+    const index = this.getIndex();
+    const previousPartition = index.getPartition(id);
+    if (previousPartition !== undefined && this.getEntry(id) === undefined) {
+      this.preserveUnreadableValue(previousPartition, id);
+    }
+
+    if (entry.record === null && this.collection.scope !== 'account') {
+      if (previousPartition !== undefined) storage.remove(this.buildKey(previousPartition, id));
+      index.removeId(id);
+      this.entryCache.delete(id);
+    } else {
+      const partition = this.getPartition(entry.record);
+      const value = JSON.stringify(this.entrySchema.parse(entry));
+      // The new key is written first. After a crash in between, loadIndex keeps the newer one.
+      storage.set(this.buildKey(partition, id), value);
+      index.setPartition(id, partition);
+      this.entryCache.set(id, JSON.parse(value));
+      if (previousPartition !== undefined && previousPartition !== partition) {
+        storage.remove(this.buildKey(previousPartition, id));
+      }
+    }
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private getPartition(record: Item | null): string {
+    if (record === null) return TOMBSTONE_PARTITION;
+    return this.collection.getDate?.(record) ?? UNDATED_PARTITION;
+  }
+
+  private buildKey(partition: string, id: string): string {
+    return `${this.context.keyPrefix}${this.collection.name}/${partition}/${id}`;
+  }
+
+  private readEntry(partition: string, id: string): Entry<Item> | undefined {
+    const key = this.buildKey(partition, id);
+    const value = this.context.storage.getString(key) ?? '';
+    const [, entry] = attempt(() => this.entrySchema.parse(JSON.parse(value)));
+    if (entry === null) this.context.onUnreadableKey(key);
+    return entry ?? undefined;
+  }
+
+  /** Copies a value that failed validation to a key that no later write replaces. */
+  private preserveUnreadableValue(partition: string, id: string): void {
+    const { storage, keyPrefix, getTime } = this.context;
+    const key = this.buildKey(partition, id);
+    storage.set(`${keyPrefix}unreadable/${getTime()}/${key}`, storage.getString(key) ?? '');
+  }
+
+  private loadIndex(): KeyIndex {
+    const prefix = `${this.context.keyPrefix}${this.collection.name}/`;
+    const index = new KeyIndex();
+    for (const key of this.context.storage.getAllKeys()) {
+      if (!key.startsWith(prefix)) continue;
+      const separatorIndex = key.indexOf('/', prefix.length);
+      const partition = key.slice(prefix.length, separatorIndex);
+      const id = key.slice(separatorIndex + 1);
+      const otherPartition = index.getPartition(id);
+      index.setPartition(
+        id,
+        otherPartition === undefined
+          ? partition
+          : this.resolveDuplicate(id, partition, otherPartition),
+      );
+    }
+    return index;
+  }
+
+  /** Removes the older of two keys of `id`, unless it is unreadable, and returns the newer. */
+  private resolveDuplicate(id: string, firstPartition: string, secondPartition: string): string {
+    const firstEntry = this.readEntry(firstPartition, id);
+    const secondEntry = this.readEntry(secondPartition, id);
+    if (!firstEntry || !secondEntry) return firstEntry ? firstPartition : secondPartition;
+
+    const isFirstNewer = firstEntry.updatedAt > secondEntry.updatedAt;
+    this.context.storage.remove(this.buildKey(isFirstNewer ? secondPartition : firstPartition, id));
+    return isFirstNewer ? firstPartition : secondPartition;
+  }
+}

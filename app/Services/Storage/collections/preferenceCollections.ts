@@ -1,0 +1,20 @@
+import { idSchema } from '@Domain/fieldSchemas';
+import { type Preferences, preferencesSchema } from '@Domain/Preferences/preferences';
+import { z } from 'zod';
+
+import type { Collection } from '../Collection';
+
+export const preferencesCollection: Collection<Preferences> = {
+  name: 'preferences',
+  scope: 'device',
+  schema: preferencesSchema,
+};
+
+export const ACTIVE_OWNER_RECORD_ID = 'active';
+
+/** One record that names whose account storage is open. */
+export const activeOwnerCollection: Collection<{ id: string; ownerId: string }> = {
+  name: 'activeOwner',
+  scope: 'device',
+  schema: z.object({ id: idSchema, ownerId: idSchema }),
+};

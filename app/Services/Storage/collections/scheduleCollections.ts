@@ -1,0 +1,39 @@
+import { type PaySettings, paySettingsSchema } from '@Domain/Pay/paySettings';
+import { type CalendarEvent, calendarEventSchema } from '@Domain/Schedule/calendarEvent';
+import { type Pattern, patternSchema } from '@Domain/Schedule/pattern';
+import { type Shift, shiftSchema } from '@Domain/Schedule/shift';
+import { type Workplace, workplaceSchema } from '@Domain/Schedule/workplace';
+
+import type { Collection } from '../Collection';
+
+export const workplaceCollection: Collection<Workplace> = {
+  name: 'workplace',
+  scope: 'device',
+  schema: workplaceSchema,
+};
+
+export const shiftCollection: Collection<Shift> = {
+  name: 'shift',
+  scope: 'device',
+  schema: shiftSchema,
+  getDate: (shift) => shift.date,
+};
+
+export const patternCollection: Collection<Pattern> = {
+  name: 'pattern',
+  scope: 'device',
+  schema: patternSchema,
+};
+
+export const paySettingsCollection: Collection<PaySettings> = {
+  name: 'paySettings',
+  scope: 'device',
+  schema: paySettingsSchema,
+};
+
+export const eventCollection: Collection<CalendarEvent> = {
+  name: 'event',
+  scope: 'account',
+  schema: calendarEventSchema,
+  getDate: (event) => event.date,
+};

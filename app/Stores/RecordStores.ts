@@ -1,0 +1,126 @@
+import type { ClockService } from '@Services/Clock/ClockService';
+import type { Collection, StoredRecord } from '@Services/Storage/Collection';
+import {
+  ACTIVE_OWNER_RECORD_ID,
+  activeOwnerCollection,
+} from '@Services/Storage/collections/preferenceCollections';
+import { createRecordReader, type RecordReader } from '@Services/Storage/RecordReader';
+import { RecordStorage } from '@Services/Storage/RecordStorage';
+import type { RecordTable } from '@Services/Storage/RecordTable';
+import type { KeyValueStorage, StorageService } from '@Services/Storage/StorageService';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { buildSaves, type RecordChange } from './recordChanges';
+
+export const GUEST_OWNER_ID = 'guest';
+
+/** The storages of one account or of the guest, named after the collection scopes. */
+export interface OwnerStorages {
+  ownerId: string;
+  account: RecordStorage;
+  deviceAccount: RecordStorage;
+}
+
+type ReaderStore<Item> = StoreApi<RecordReader<Item>>;
+
+/** Routes each collection to its storage and exposes it as a zustand store. */
+export class RecordStores {
+  readonly activeOwnerStore: StoreApi<OwnerStorages>;
+  readonly unreadableKeysStore = createStore<{ keys: ReadonlySet<string> }>(() => ({
+    keys: new Set(),
+  }));
+
+  private readonly deviceKeyValues: KeyValueStorage;
+  private readonly deviceStorage: RecordStorage;
+  private readonly storagesByOwnerId = new Map<string, OwnerStorages>();
+  private readonly readerStores = new WeakMap<object, unknown>();
+
+  constructor(private readonly services: { storage: StorageService; clock: ClockService }) {
+    this.deviceKeyValues = services.storage.openDeviceStorage();
+    this.deviceStorage = this.openStorage(this.deviceKeyValues, '');
+    const activeOwner = this.getReader(activeOwnerCollection).getById(ACTIVE_OWNER_RECORD_ID);
+    this.activeOwnerStore = createStore(() =>
+      this.getOwnerStorages(activeOwner?.ownerId ?? GUEST_OWNER_ID),
+    );
+  }
+
+  /** The store's state is replaced after each write, so it is a valid memo dependency. */
+  getReaderStore<Item extends StoredRecord>(collection: Collection<Item>): ReaderStore<Item> {
+    const table = this.getTable(collection);
+    if (!this.readerStores.has(table)) {
+      const store = createStore(() => createRecordReader(table));
+      table.subscribe(() => store.setState(createRecordReader(table), true));
+      this.readerStores.set(table, store);
+    }
+    return this.readerStores.get(table) as ReaderStore<Item>;
+  }
+
+  getReader<Item extends StoredRecord>(collection: Collection<Item>): RecordReader<Item> {
+    return this.getReaderStore(collection).getState();
+  }
+
+  /**
+   * Writes `changes` in order and returns the changes that undo them. If a write throws, the
+   * earlier ones are reverted. A crash reverts nothing, so list a parent before its children and
+   * a save before the delete that it replaces.
+   */
+  applyChanges(changes: readonly RecordChange[]): RecordChange[] {
+    const undoChanges: RecordChange[] = [];
+    try {
+      for (const change of changes) {
+        undoChanges.push({ ...change, record: this.getCurrentRecord(change) });
+        this.writeChange(change);
+      }
+    } catch (error) {
+      undoChanges.reverse().forEach((change) => this.writeChange(change));
+      throw error;
+    }
+    return undoChanges.reverse();
+  }
+
+  getOwnerStorages(ownerId: string): OwnerStorages {
+    const storages = this.storagesByOwnerId.get(ownerId) ?? {
+      ownerId,
+      account: this.openStorage(this.services.storage.openAccountStorage(ownerId), ''),
+      deviceAccount: this.openStorage(this.deviceKeyValues, `owner/${ownerId}/`),
+    };
+    this.storagesByOwnerId.set(ownerId, storages);
+    return storages;
+  }
+
+  /** Shows the records of `ownerId` from now on, and after a restart. */
+  switchOwner(ownerId: string): void {
+    const storages = this.getOwnerStorages(ownerId);
+    this.applyChanges(buildSaves(activeOwnerCollection, [{ id: ACTIVE_OWNER_RECORD_ID, ownerId }]));
+    this.activeOwnerStore.setState({ ...storages });
+  }
+
+  private getCurrentRecord({ collection, id }: RecordChange): StoredRecord | null {
+    return this.getTable(collection).getEntry(id)?.record ?? null;
+  }
+
+  private writeChange(change: RecordChange): void {
+    if (change.record === this.getCurrentRecord(change)) return;
+    this.getTable(change.collection).writeRecord(change.id, change.record);
+  }
+
+  private getTable<Item extends StoredRecord>(collection: Collection<Item>): RecordTable<Item> {
+    const { scope } = collection;
+    const storage =
+      scope === 'device' ? this.deviceStorage : this.activeOwnerStore.getState()[scope];
+    return storage.getTable(collection);
+  }
+
+  private openStorage(storage: KeyValueStorage, keyPrefix: string): RecordStorage {
+    return new RecordStorage({
+      storage,
+      keyPrefix,
+      getTime: () => this.services.clock.getTime(),
+      // Records are parsed during render, where React forbids a state update.
+      onUnreadableKey: (key) =>
+        queueMicrotask(() =>
+          this.unreadableKeysStore.setState(({ keys }) => ({ keys: new Set(keys).add(key) })),
+        ),
+    });
+  }
+}
