@@ -1,0 +1,55 @@
+import { ErrorBoundary } from '@Components/ErrorBoundary';
+import { FlashMessageHost } from '@Components/FlashMessageHost';
+import { DeviceStateProvider } from '@Contexts/DeviceStateProvider';
+import { ServicesContext } from '@Contexts/ServicesContext';
+import { StoresProvider } from '@Contexts/StoresProvider';
+import { ThemeProvider } from '@Contexts/ThemeProvider';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { RootNavigator } from '@Routes/RootNavigator';
+import type { AppServices } from '@Services/AppServices';
+import { useFonts } from 'expo-font';
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+const FONT_ASSETS = {
+  SpaceGrotesk_400Regular,
+  SpaceGrotesk_500Medium,
+  SpaceGrotesk_700Bold,
+  ...Ionicons.font,
+};
+
+/** `children` render inside the providers, above the navigator. */
+export function App({
+  services,
+  children,
+}: PropsWithChildren<{ services: AppServices }>): React.ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <ErrorBoundary>
+              <StoresProvider>
+                <DeviceStateProvider>
+                  <ThemeProvider>
+                    <RootNavigator />
+                    <FlashMessageHost />
+                    {children}
+                  </ThemeProvider>
+                </DeviceStateProvider>
+              </StoresProvider>
+            </ErrorBoundary>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

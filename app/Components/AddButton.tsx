@@ -1,0 +1,35 @@
+import { RADIUS } from '@Constants/Theme';
+import { createThemedStyles } from '@Hooks/useTheme';
+import type { IsoDate } from '@Utils/dates';
+import { useState } from 'react';
+
+import { AddSheet } from './AddSheet';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** The floating "+" of the tab screens. New entries go to `date`, the day on screen. */
+export function AddButton({ date }: { date: IsoDate }): React.ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable aria-label="Add" onPress={() => setIsOpen(true)} style={styles.button}>
+        <Icon name="add" size={30} color="onSolid" />
+      </Touchable>
+      {isOpen && <AddSheet date={date} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+    boxShadow: `0 2px 16px ${colors.accent}AA`,
+  },
+}));

@@ -1,0 +1,8 @@
+import { RADIUS } from '@Constants/Theme';
+import { StyleSheet, View } from 'react-native';
+
+export function ColorDot({ color }: { color: string }): React.ReactNode {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({ dot: { width: 14, height: 14, borderRadius: RADIUS.round } });

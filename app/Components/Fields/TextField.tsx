@@ -1,0 +1,63 @@
+import { useColors } from '@Hooks/useTheme';
+import type { IconName } from '@Types/icons';
+import { type ComponentRef, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Field, type FieldProps } from './Field';
+import { useFieldStyles } from './useFieldStyles';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  icon?: IconName;
+  /** A unit shown after the value. */
+  suffix?: string;
+  /** A control inside the box, after the value. */
+  trailing?: React.ReactNode;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  isLabelHidden,
+  icon,
+  suffix,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): React.ReactNode {
+  const styles = useFieldStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} error={error} isLabelHidden={isLabelHidden}>
+      <View
+        style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        {icon && <Icon name={icon} size={20} color="secondaryText" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.accentText}
+          {...inputProps}
+          style={[styles.input, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {suffix !== undefined && <AppText color="secondaryText">{suffix}</AppText>}
+        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,65 @@
+import { RADIUS, SPACING } from '@Constants/Theme';
+import type { FlashOptions } from '@Hooks/flashMessages';
+import { createThemedStyles } from '@Hooks/useTheme';
+import { Pressable } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+function FlashCard({ message }: { message: FlashOptions }): React.ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isError = message.type === 'danger';
+
+  const handleUndo = (): void => {
+    hideMessage();
+    message.onUndo?.();
+  };
+
+  return (
+    <Pressable
+      accessible={false}
+      onPress={hideMessage}
+      style={[styles.card, { marginTop: insets.top + SPACING.xs }]}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'dangerText' : 'successText'}
+      />
+      <AppText variant="captionStrong" style={styles.text}>
+        {message.message}
+      </AppText>
+      {message.onUndo && <Button variant="text" label="Undo" onPress={handleUndo} />}
+      <IconButton
+        icon="close"
+        label="Dismiss message"
+        color="secondaryText"
+        onPress={hideMessage}
+      />
+    </Pressable>
+  );
+}
+
+export function FlashMessageHost(): React.ReactNode {
+  return <FlashMessage position="top" MessageComponent={FlashCard} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 50,
+    marginHorizontal: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: '0 4px 16px #00000033',
+  },
+  text: { flex: 1, padding: SPACING.sm, fontSize: 14 },
+}));

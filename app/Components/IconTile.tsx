@@ -1,0 +1,23 @@
+import { RADIUS } from '@Constants/Theme';
+import type { IconName } from '@Types/icons';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+
+export function IconTile({ icon, color }: { icon: IconName; color: string }): React.ReactNode {
+  return (
+    <View style={[styles.tile, { backgroundColor: color }]}>
+      <Icon name={icon} color="onSolid" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 44,
+    height: 44,
+    borderRadius: RADIUS.medium,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,17 @@
+import { SPACING } from '@Constants/Theme';
+import { useColors } from '@Hooks/useTheme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+export function LoadingState(): React.ReactNode {
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.accentText}
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ indicator: { flexGrow: 1, padding: SPACING.xl } });

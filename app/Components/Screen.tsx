@@ -1,0 +1,88 @@
+import { SPACING } from '@Constants/Theme';
+import { createThemedStyles } from '@Hooks/useTheme';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, use, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Header } from './Header';
+
+/** The bottom padding that lets content scroll clear of a floating action. */
+export const FLOATING_ACTION_CLEARANCE = 96;
+
+interface ScreenFrameProps extends PropsWithChildren {
+  title: string;
+  headerActions?: React.ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: React.ReactNode;
+  floatingAction?: React.ReactNode;
+  /** Pass false when the children are a list that scrolls and pads itself. */
+  isScrollable?: boolean;
+}
+
+/** The frame of every screen: safe areas, header, scrolling and keyboard avoidance. */
+export function Screen({
+  title,
+  headerActions,
+  footer,
+  floatingAction,
+  isScrollable = true,
+  children,
+}: ScreenFrameProps): React.ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isTabScreen ? 0 : insets.bottom;
+
+  const footerView = Boolean(footer) && (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+      <Header title={title} hasBackButton={!isTabScreen} actions={headerActions} />
+      {isScrollable ? (
+        <>
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + SPACING.xl * 2}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, Boolean(floatingAction) && styles.clearance]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+          <View style={styles.screen}>{children}</View>
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
+      <View style={styles.floatingAction}>{floatingAction}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  clearance: { paddingBottom: FLOATING_ACTION_CLEARANCE },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.background,
+  },
+  floatingAction: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+}));

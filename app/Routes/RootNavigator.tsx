@@ -1,0 +1,46 @@
+import { useServices } from '@Contexts/ServicesContext';
+import { PortalProvider } from '@gorhom/portal';
+import { usePreferences } from '@Hooks/usePreferences';
+import { useColors } from '@Hooks/useTheme';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
+import { useMemo } from 'react';
+
+import { accountScreens } from './accountScreens';
+import { exerciseScreens } from './exerciseScreens';
+import { foodScreens } from './foodScreens';
+import { scheduleScreens } from './scheduleScreens';
+import { sessionScreens } from './sessionScreens';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+import { workoutScreens } from './workoutScreens';
+
+export function RootNavigator(): React.ReactNode {
+  const { systemUi } = useServices();
+  const { hasOnboarded } = usePreferences();
+  const { background } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  return (
+    <NavigationContainer theme={theme} onReady={systemUi.hideSplashScreen}>
+      <PortalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'ios_from_right' }}>
+          {hasOnboarded ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          {scheduleScreens}
+          {foodScreens}
+          {workoutScreens}
+          {sessionScreens}
+          {exerciseScreens}
+          {accountScreens}
+        </Stack.Navigator>
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

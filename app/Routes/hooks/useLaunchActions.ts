@@ -1,0 +1,27 @@
+import { useServices } from '@Contexts/ServicesContext';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { getDatePart, toLocalDateTime } from '@Utils/clockTimes';
+import { useEffect } from 'react';
+
+/** Opens the screen for a tapped reminder or a home-screen quick action. */
+export function useLaunchActions(): void {
+  const navigation = useNavigation();
+  const { clock, push, quickActions } = useServices();
+
+  useEffect(
+    () =>
+      push.onMessage(({ date }) =>
+        navigation.navigate('Tabs', { screen: 'Calendar', params: { date } }, { pop: true }),
+      ),
+    [navigation, push],
+  );
+
+  useEffect(
+    () =>
+      quickActions.onAddShift(() => {
+        const today = getDatePart(toLocalDateTime(clock.getTime()));
+        navigation.dispatch(StackActions.push('ShiftEditor', { dates: [today] }));
+      }),
+    [clock, navigation, quickActions],
+  );
+}

@@ -1,0 +1,54 @@
+import { AddButton } from '@Components/AddButton';
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { UnreadableRecordsBanner } from '@Components/UnreadableRecordsBanner';
+import { useRecords } from '@Hooks/useRecords';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
+import type { TabParams } from '@Types/routes';
+import { useEffect } from 'react';
+
+import { CalendarActions } from './Components/CalendarActions';
+import { CalendarPager } from './Components/CalendarPager';
+import { DayAgenda } from './Components/DayAgenda';
+import { FirstShiftCard } from './Components/FirstShiftCard';
+import { NextShiftCard } from './Components/NextShiftCard';
+import { SelectionBar } from './Components/SelectionBar';
+import { useDateSelection } from './hooks/useDateSelection';
+
+export function CalendarScreen({
+  route,
+}: BottomTabScreenProps<TabParams, 'Calendar'>): React.ReactNode {
+  const selection = useDateSelection();
+  const { focusedDate, selectedDates, actions } = selection;
+  const hasShifts = useRecords(shiftCollection).listDates().length > 0;
+  const isSelecting = selectedDates.length > 0;
+
+  useEffect(() => {
+    if (route.params?.date) actions.focusDate(route.params.date);
+  }, [actions, route.params]);
+
+  return (
+    <Screen
+      title={isSelecting ? `${selectedDates.length} selected` : 'Calendar'}
+      headerActions={
+        isSelecting ? (
+          <IconButton icon="close" label="Cancel selection" onPress={actions.clearSelection} />
+        ) : (
+          <CalendarActions date={focusedDate} />
+        )
+      }
+      footer={isSelecting && <SelectionBar dates={selectedDates} onDone={actions.clearSelection} />}
+      floatingAction={!isSelecting && <AddButton date={focusedDate} />}
+    >
+      <UnreadableRecordsBanner />
+      {hasShifts ? (
+        <NextShiftCard onPress={actions.focusDate} />
+      ) : (
+        <FirstShiftCard date={focusedDate} />
+      )}
+      <CalendarPager selection={selection} />
+      <DayAgenda date={focusedDate} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { Caption } from '@Components/Caption';
+import { Section } from '@Components/Section';
+import { sortByStart } from '@Domain/Schedule/shift';
+import { findShortRests } from '@Domain/Schedule/shiftQueries';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { useRecords } from '@Hooks/useRecords';
+import { QuickAddPresets } from '@Screens/Shifts/Components/QuickAddPresets';
+import {
+  eventCollection,
+  shiftCollection,
+} from '@Services/Storage/collections/scheduleCollections';
+import { addDays, type IsoDate } from '@Utils/dates';
+import { sortBy } from 'es-toolkit';
+
+import { EventCard } from './EventCard';
+import { ShiftCard } from './ShiftCard';
+
+export function DayAgenda({ date }: { date: IsoDate }): React.ReactNode {
+  const { formatDate } = useFormatters();
+  const shiftReader = useRecords(shiftCollection);
+  const shifts = sortByStart(shiftReader.listOnDate(date));
+  const events = sortBy(useRecords(eventCollection).listOnDate(date), [({ start }) => start ?? '']);
+  const shortRests = findShortRests(
+    shiftReader.listInRange({ startDate: addDays(date, -2), endDate: date }),
+  );
+
+  return (
+    <Section title={formatDate(date, 'long')}>
+      {shifts.map((shift) => (
+        <ShiftCard key={shift.id} shift={shift} shortRestMinutes={shortRests.get(shift.id)} />
+      ))}
+      {events.map((event) => (
+        <EventCard key={event.id} event={event} />
+      ))}
+      {shifts.length === 0 && (
+        <>
+          <Caption>No shift on this day. Touch and hold a date to select several.</Caption>
+          <QuickAddPresets dates={[date]} />
+        </>
+      )}
+    </Section>
+  );
+}

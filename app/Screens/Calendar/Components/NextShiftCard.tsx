@@ -1,0 +1,50 @@
+import { ItemCard } from '@Components/ItemCard';
+import { getEpochInterval, toEpochMinutes } from '@Domain/Pay/paidTime';
+import { SHIFT_KINDS } from '@Domain/Schedule/shift';
+import { findNextShift } from '@Domain/Schedule/shiftQueries';
+import { getWorkplace } from '@Domain/Schedule/workplace';
+import { useFormatters, useLocale, useNow } from '@Hooks/useDeviceState';
+import { useRecords } from '@Hooks/useRecords';
+import { useWorkplaces } from '@Hooks/useWorkplaces';
+import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
+import { getDatePart, toClockMinutes } from '@Utils/clockTimes';
+import { addDays, type IsoDate } from '@Utils/dates';
+import { formatCountdown, joinDetails } from '@Utils/text';
+
+// Yesterday's and today's shifts may all have ended; the third date's cannot have.
+const CANDIDATE_DATE_COUNT = 3;
+
+export function NextShiftCard({ onPress }: { onPress(date: IsoDate): void }): React.ReactNode {
+  const now = useNow();
+  const { timeZone } = useLocale();
+  const { formatDate, formatTime } = useFormatters();
+  const workplaces = useWorkplaces();
+  const today = getDatePart(now);
+  const shift = findNextShift(
+    useRecords(shiftCollection).listFromDate(addDays(today, -1), CANDIDATE_DATE_COUNT),
+    now,
+  );
+  if (!shift) return null;
+
+  const workplace = getWorkplace(workplaces, shift.workplaceId);
+  const { start, end } = getEpochInterval(shift, timeZone);
+  const nowMinutes = toEpochMinutes(toClockMinutes(now), timeZone);
+
+  return (
+    <ItemCard
+      color={workplace.color}
+      icon={SHIFT_KINDS[shift.kind].icon}
+      title={
+        start > nowMinutes
+          ? `Next shift in ${formatCountdown(start - nowMinutes)}`
+          : `On shift, ${formatCountdown(end - nowMinutes)} to go`
+      }
+      subtitle={joinDetails(
+        formatDate(shift.date, 'short'),
+        formatTime(shift.start),
+        workplace.name,
+      )}
+      onPress={() => onPress(shift.date)}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@Components/Screen';
+
+export function HoursScreen(): React.ReactNode {
+  return <Screen title="Hours" />;
+}

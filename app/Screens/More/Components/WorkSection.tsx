@@ -1,0 +1,27 @@
+import { ListRow } from '@Components/ListRow';
+import { Section } from '@Components/Section';
+import { useNavigation } from '@react-navigation/native';
+
+export function WorkSection(): React.ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <Section title="Work">
+      <ListRow
+        icon="business-outline"
+        title="Workplaces"
+        onPress={() => navigation.navigate('Workplaces')}
+      />
+      <ListRow
+        icon="repeat"
+        title="Shift patterns"
+        onPress={() => navigation.navigate('Patterns')}
+      />
+      <ListRow
+        icon="notifications-outline"
+        title="Reminders"
+        onPress={() => navigation.navigate('Reminders')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { Chip } from '@Components/Chip';
+import { SPACING } from '@Constants/Theme';
+import { SHIFT_KINDS, type ShiftTemplate } from '@Domain/Schedule/shift';
+import { getWorkplace } from '@Domain/Schedule/workplace';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { useWorkplaces } from '@Hooks/useWorkplaces';
+import { joinDetails } from '@Utils/text';
+import { ScrollView, StyleSheet } from 'react-native';
+
+interface PresetChipsProps {
+  presets: readonly ShiftTemplate[];
+  /** Starts each chip's accessible label. */
+  verb: 'Add' | 'Use';
+  onPress(preset: ShiftTemplate): void;
+}
+
+export function PresetChips({ presets, verb, onPress }: PresetChipsProps): React.ReactNode {
+  const workplaces = useWorkplaces();
+  const { formatTimeSpan } = useFormatters();
+  if (presets.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {presets.map((preset, index) => {
+        const { name, color } = getWorkplace(workplaces, preset.workplaceId);
+        const label = joinDetails(formatTimeSpan(preset), name);
+        return (
+          <Chip
+            key={index}
+            label={label}
+            accessibilityLabel={`${verb} ${label}`}
+            color={color}
+            icon={verb === 'Add' ? 'add' : SHIFT_KINDS[preset.kind].icon}
+            onPress={() => onPress(preset)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,109 @@
+import { Banner } from '@Components/Banner';
+import { ChoiceField } from '@Components/Fields/ChoiceField';
+import { DateTimeField } from '@Components/Fields/DateTimeField';
+import { FieldRow } from '@Components/Fields/FieldRow';
+import { FormNumberField } from '@Components/Fields/FormFields';
+import { getPaidMinutes, hasClockChange } from '@Domain/Pay/paidTime';
+import {
+  inferShiftKind,
+  SHIFT_KINDS,
+  type ShiftKind,
+  shiftKindSchema,
+  type ShiftTemplate,
+} from '@Domain/Schedule/shift';
+import { parseBreakInput } from '@Domain/Schedule/shiftForm';
+import { getWorkplace } from '@Domain/Schedule/workplace';
+import { useWorkplaces } from '@Hooks/useWorkplaces';
+import { isOvernight, type TimeSpan } from '@Utils/intervals';
+import { formatDuration, joinDetails } from '@Utils/text';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { ShiftForm } from '../hooks/useShiftForm';
+
+const KIND_CHOICES = shiftKindSchema.options.map((kind) => ({
+  value: kind,
+  label: SHIFT_KINDS[kind].label,
+  icon: SHIFT_KINDS[kind].icon,
+}));
+
+interface ShiftTimeFieldsProps {
+  form: ShiftForm;
+  presets: readonly ShiftTemplate[];
+  isNewShift: boolean;
+}
+
+/** Kind, times and break. In a new shift, kind and times follow each other until the user sets them. */
+export function ShiftTimeFields({
+  form,
+  presets,
+  isNewShift,
+}: ShiftTimeFieldsProps): React.ReactNode {
+  const { control, setValue } = form;
+  const [workplaceId, date, kind, start, end, breakMin] = useWatch({
+    control,
+    name: ['workplaceId', 'date', 'kind', 'start', 'end', 'breakMin'],
+  });
+  const { timeZone } = getWorkplace(useWorkplaces(), workplaceId);
+  const [isKindChosen, setIsKindChosen] = useState(!isNewShift);
+  const [areTimesChosen, setAreTimesChosen] = useState(!isNewShift);
+
+  const setKindAndTimes = (nextKind: ShiftKind, span: TimeSpan): void => {
+    setValue('kind', nextKind, { shouldDirty: true });
+    setValue('start', span.start, { shouldDirty: true });
+    setValue('end', span.end, { shouldDirty: true });
+  };
+  const handleKindChange = (nextKind: ShiftKind): void => {
+    const preset = presets.find(
+      (item) => item.kind === nextKind && item.workplaceId === workplaceId,
+    );
+    setIsKindChosen(true);
+    setKindAndTimes(nextKind, areTimesChosen ? { start, end } : (preset ?? SHIFT_KINDS[nextKind]));
+  };
+  const handleSpanChange = (span: TimeSpan): void => {
+    setAreTimesChosen(true);
+    setKindAndTimes(isKindChosen ? kind : inferShiftKind(span), span);
+  };
+
+  const times = {
+    date,
+    start,
+    end,
+    breakMin: Number(parseBreakInput({ start, end, breakMin }).value ?? 0),
+  };
+
+  return (
+    <>
+      <ChoiceField label="Kind" choices={KIND_CHOICES} value={kind} onChange={handleKindChange} />
+      <FieldRow>
+        <DateTimeField
+          mode="time"
+          label="Start"
+          value={start}
+          onChange={(time) => handleSpanChange({ start: time, end })}
+        />
+        <DateTimeField
+          mode="time"
+          label="End"
+          value={end}
+          onChange={(time) => handleSpanChange({ start, end: time })}
+        />
+      </FieldRow>
+      <FormNumberField
+        control={control}
+        name="breakMin"
+        label="Unpaid break"
+        suffix="min"
+        inputMode="numeric"
+      />
+      <Banner
+        icon="hourglass-outline"
+        message={joinDetails(
+          `${formatDuration(getPaidMinutes(times, timeZone))} paid`,
+          isOvernight(times) && 'Ends next day',
+          hasClockChange(times, timeZone) && 'Clocks change',
+        )}
+      />
+    </>
+  );
+}

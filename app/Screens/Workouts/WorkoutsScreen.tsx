@@ -1,0 +1,5 @@
+import { Screen } from '@Components/Screen';
+
+export function WorkoutsScreen(): React.ReactNode {
+  return <Screen title="Workouts" />;
+}

@@ -1,0 +1,55 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { ItemCard } from '@Components/ItemCard';
+import { Column } from '@Components/Layout';
+import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
+import { useServices } from '@Contexts/ServicesContext';
+import { getPayTerms } from '@Domain/Pay/rateHistory';
+import type { Workplace } from '@Domain/Schedule/workplace';
+import { useToday } from '@Hooks/useDeviceState';
+import { useWorkplaces } from '@Hooks/useWorkplaces';
+import type { ScreenProps } from '@Types/routes';
+import { partition } from 'es-toolkit';
+
+import { useDescribePayTerms } from './hooks/useDescribePayTerms';
+
+export function WorkplacesScreen({ navigation }: ScreenProps<'Workplaces'>): React.ReactNode {
+  const { generateId } = useServices();
+  const today = useToday();
+  const describePayTerms = useDescribePayTerms();
+  const workplaces = useWorkplaces();
+  const [archivedWorkplaces, activeWorkplaces] = partition(workplaces, ({ archived }) => archived);
+  const openEditor = (workplaceId: string): void =>
+    navigation.navigate('WorkplaceEditor', { workplaceId });
+
+  const renderWorkplace = (workplace: Workplace): React.ReactNode => (
+    <ItemCard
+      key={workplace.id}
+      color={workplace.color}
+      icon="business"
+      title={workplace.name}
+      subtitle={describePayTerms(workplace, getPayTerms(workplace, today))}
+      onPress={() => openEditor(workplace.id)}
+    />
+  );
+
+  return (
+    <Screen
+      title="Workplaces"
+      footer={<Button label="Add workplace" onPress={() => openEditor(generateId())} />}
+    >
+      {workplaces.length === 0 && (
+        <EmptyState
+          icon="business-outline"
+          title="No workplaces yet"
+          message="Each one gets its own color on the calendar and its own pay rate."
+        />
+      )}
+      <Column gap="sm">{activeWorkplaces.map(renderWorkplace)}</Column>
+      {archivedWorkplaces.length > 0 && (
+        <Section title="Archived">{archivedWorkplaces.map(renderWorkplace)}</Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { KeyValueStorage, StorageService } from '@Services/Storage/StorageService';
+
+function openLocalStorage(prefix: string): KeyValueStorage {
+  return {
+    getString: (key) => localStorage.getItem(prefix + key) ?? undefined,
+    set: (key, value) => localStorage.setItem(prefix + key, value),
+    remove: (key) => localStorage.removeItem(prefix + key),
+    getAllKeys: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+  };
+}
+
+export const browserStorageService: StorageService = {
+  openDeviceStorage: () => openLocalStorage('device:'),
+  openAccountStorage: (ownerId) => openLocalStorage(`account-${ownerId}:`),
+};

@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8090);
+const API_PORT = APP_PORT + 1;
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  metadata: { apiUrl: `http://127.0.0.1:${API_PORT}` },
+  use: {
+    baseURL: `http://127.0.0.1:${APP_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: [
+    {
+      command: `serve dev/dist --single --no-clipboard -l tcp://127.0.0.1:${APP_PORT}`,
+      port: APP_PORT,
+      env: { NO_UPDATE_CHECK: '1' },
+    },
+    {
+      command: `poetry -C server run python -m dev.serve_temporary ${API_PORT}`,
+      url: `http://127.0.0.1:${API_PORT}/health`,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    },
+  ],
+});

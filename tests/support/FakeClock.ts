@@ -1,0 +1,17 @@
+import type { ClockService } from '@Services/Clock/ClockService';
+import { toTimestamp } from '@Utils/clockTimes';
+
+/** Stands still until a test moves it. Starts on Monday 1 March 2027. */
+export class FakeClock implements ClockService {
+  private timestamp = toTimestamp('2027-03-01T09:00');
+
+  getTime = () => this.timestamp;
+
+  setLocalTime(localDateTime: string) {
+    this.timestamp = toTimestamp(localDateTime);
+  }
+
+  advanceTime(milliseconds: number) {
+    this.timestamp += milliseconds;
+  }
+}

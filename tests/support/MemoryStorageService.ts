@@ -1,0 +1,33 @@
+import type { KeyValueStorage, StorageService } from '@Services/Storage/StorageService';
+
+/** In-memory storage that survives an app restart within a test. */
+export class MemoryStorageService implements StorageService {
+  readonly instances = new Map<string, Map<string, string>>();
+  /** Runs before every set and remove. Throw from it to fail the write. */
+  onWrite: (key: string, value?: string) => void = () => {};
+
+  openDeviceStorage() {
+    return this.openInstance('device');
+  }
+
+  openAccountStorage(ownerId: string) {
+    return this.openInstance(`account-${ownerId}`);
+  }
+
+  private openInstance(name: string): KeyValueStorage {
+    const values = this.instances.get(name) ?? new Map<string, string>();
+    this.instances.set(name, values);
+    return {
+      getString: (key) => values.get(key),
+      getAllKeys: () => [...values.keys()],
+      set: (key, value) => {
+        this.onWrite(key, value);
+        values.set(key, value);
+      },
+      remove: (key) => {
+        this.onWrite(key);
+        values.delete(key);
+      },
+    };
+  }
+}
