@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { idSchema } from '../../fieldSchemas';
+import { equipmentSchema, type Exercise, measureSchema, muscleSchema } from '../exercise';
+
+export const MAX_EXERCISE_NAME_LENGTH = 60;
+export const MAX_INSTRUCTIONS_LENGTH = 500;
+
+export const customExerciseSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(MAX_EXERCISE_NAME_LENGTH),
+  muscle: muscleSchema,
+  equipment: equipmentSchema,
+  measure: measureSchema,
+  isPerSide: z.boolean(),
+  /** One cue per line. */
+  instructions: z.string().max(MAX_INSTRUCTIONS_LENGTH),
+  /** Set instead of deleting the record, so that logged sessions keep the exercise's name. */
+  isArchived: z.boolean(),
+});
+
+export type CustomExercise = z.infer<typeof customExerciseSchema>;
+
+export function createCustomExercise(id: string, name: string): CustomExercise {
+  return {
+    id,
+    name,
+    muscle: 'fullBody',
+    equipment: 'bodyweight',
+    measure: 'reps',
+    isPerSide: false,
+    instructions: '',
+    isArchived: false,
+  };
+}
+
+export function toExercise({ instructions, isArchived, ...fields }: CustomExercise): Exercise {
+  return {
+    ...fields,
+    secondaryMuscles: [],
+    pattern: 'other',
+    isMultiJoint: false,
+    minExperience: 'new',
+    cues: instructions
+      .split('\n')
+      .map((line) => line.trim())
+      .filter(Boolean),
+  };
+}

@@ -1,0 +1,12 @@
+import {
+  type CustomExercise,
+  customExerciseSchema,
+} from '@Domain/Workouts/Exercises/customExercise';
+
+import type { Collection } from '../Collection';
+
+export const customExerciseCollection: Collection<CustomExercise> = {
+  name: 'customExercise',
+  scope: 'account',
+  schema: customExerciseSchema,
+};
