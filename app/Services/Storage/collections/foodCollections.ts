@@ -1,0 +1,45 @@
+import { type FoodItem, foodItemSchema } from '@Domain/Food/foodItem';
+import { type FoodLog, foodLogSchema } from '@Domain/Food/foodLog';
+import { type FoodTargets, foodTargetsSchema } from '@Domain/Food/foodTargets';
+import { type Recipe, recipeSchema, type SavedMeal, savedMealSchema } from '@Domain/Food/recipe';
+import { type WaterLog, waterLogSchema } from '@Domain/Food/water';
+
+import type { Collection } from '../Collection';
+
+export const foodLogCollection: Collection<FoodLog> = {
+  name: 'foodLog',
+  scope: 'account',
+  schema: foodLogSchema,
+  getDate: (entry) => entry.date,
+};
+
+export const waterLogCollection: Collection<WaterLog> = {
+  name: 'waterLog',
+  scope: 'account',
+  schema: waterLogSchema,
+  getDate: (entry) => entry.date,
+};
+
+export const customFoodCollection: Collection<FoodItem> = {
+  name: 'customFood',
+  scope: 'account',
+  schema: foodItemSchema,
+};
+
+export const savedMealCollection: Collection<SavedMeal> = {
+  name: 'savedMeal',
+  scope: 'account',
+  schema: savedMealSchema,
+};
+
+export const recipeCollection: Collection<Recipe> = {
+  name: 'recipe',
+  scope: 'account',
+  schema: recipeSchema,
+};
+
+export const foodTargetsCollection: Collection<FoodTargets> = {
+  name: 'foodTargets',
+  scope: 'account',
+  schema: foodTargetsSchema,
+};
