@@ -10,6 +10,7 @@ from limits.aio.strategies import MovingWindowRateLimiter
 from redis.asyncio import Redis
 
 from rotalift.auth.mailer import Mailer
+from rotalift.body_limits import BodyLimitErrorMiddleware
 from rotalift.database import create_engine, create_session_factory
 from rotalift.error_handlers import register_error_handlers
 from rotalift.resources import Resources
@@ -50,5 +51,6 @@ def create_app(settings: Settings, mailer: Mailer, ai_client: httpx.AsyncClient)
         rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
     )
     register_error_handlers(app)
+    app.add_middleware(BodyLimitErrorMiddleware)
     app.include_router(router)
     return app

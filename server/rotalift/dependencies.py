@@ -25,3 +25,11 @@ async def begin_transaction(resources: AppResources) -> AsyncIterator[AsyncSessi
 
 # scope="function" commits before the response starts, so a failed commit is never a 200.
 DatabaseSession = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]
+
+
+async def get_client_address(connection: HTTPConnection) -> str:
+    """Uvicorn takes the address from X-Forwarded-For if the peer is a trusted proxy."""
+    return connection.client.host if connection.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -20,7 +20,8 @@ CONNECTION_ERRORS = (
     OSError,
     RedisError,
     asyncpg.PostgresConnectionError,
-    asyncpg.CannotConnectNowError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.TooManyConnectionsError,
     exc.InterfaceError,
     exc.OperationalError,
     exc.TimeoutError,
@@ -34,6 +35,18 @@ def build_error_response(
     return JSONResponse(body.model_dump(), status_code, headers)
 
 
+def report_unavailable_service(request: Request, error: Exception) -> JSONResponse:
+    logger.error("%s failed with %s", request.url.path, type(error).__name__)
+    return build_error_response(503, "service_unavailable", "a backing service is unreachable")
+
+
+async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+    """A dropped connection has no exception type of its own. Other errors go on to be logged."""
+    if isinstance(error, exc.DBAPIError) and error.connection_invalidated:
+        return report_unavailable_service(request, error)
+    raise error
+
+
 async def handle_error(request: Request, error: Exception) -> JSONResponse:
     if isinstance(error, ApiError):
         return build_error_response(error.status_code, error.code, str(error))
@@ -45,8 +58,7 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
     if isinstance(error, CONNECTION_ERRORS):
-        logger.error("%s failed with %s", request.url.path, type(error).__name__)
-        return build_error_response(503, "service_unavailable", "a backing service is unreachable")
+        return report_unavailable_service(request, error)
     return build_error_response(500, "internal_error", "unexpected server error")
 
 
@@ -54,3 +66,4 @@ def register_error_handlers(app: FastAPI) -> None:
     handled_types = (ApiError, RequestValidationError, HTTPException, *CONNECTION_ERRORS, Exception)
     for error_type in handled_types:
         app.add_exception_handler(error_type, handle_error)
+    app.add_exception_handler(exc.DBAPIError, handle_database_error)

@@ -1,7 +1,13 @@
 """Process configuration, read from environment variables."""
 
-from pydantic import Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr
+import re
+from typing import Literal
+
+from pydantic import EmailStr, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+PLACEHOLDER_PATTERN = re.compile("change|development|example|placeholder|secret", re.IGNORECASE)
+MIN_DISTINCT_SECRET_CHARACTERS = 8
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,8 +30,31 @@ class Settings(WorkerSettings):
 
     jwt_secret: SecretStr = Field(min_length=32)
 
-    ai_provider_name: str | None = None
+    ai_provider_name: str | None = Field(default=None, max_length=100)
     ai_base_url: HttpUrl | None = None
     ai_api_key: SecretStr | None = None
     ai_model: str | None = None
     ai_timeout_seconds: float = Field(default=60, gt=0, le=120)
+
+
+class SmtpSettings(BaseSettings):
+    """Settings for the delivery of sign-in codes."""
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: EmailStr
+
+
+class ProductionSettings(SmtpSettings, Settings):
+    """Settings for `rotalift.main`."""
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def refuse_placeholder(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if PLACEHOLDER_PATTERN.search(value) or len(set(value)) < MIN_DISTINCT_SECRET_CHARACTERS:
+            raise ValueError("JWT_SECRET is a placeholder; generate one: openssl rand -hex 32")
+        return secret

@@ -30,3 +30,7 @@ class User(Base):
 
     def is_member(self, now: datetime) -> bool:
         return self.member_until is not None and self.member_until > now
+
+    def get_ai_consent(self, provider_name: str | None) -> bool | None:
+        """Return None unless the user answered for `provider_name`."""
+        return self.ai_sharing_consent if self.ai_consent_provider_name == provider_name else None

@@ -9,3 +9,18 @@ class InvalidTokenError(ApiError):
 class AccountDeletedError(ApiError):
     status_code = 401
     code = "account_deleted"
+
+
+class IncorrectCodeError(ApiError):
+    status_code = 400
+    code = "incorrect_code"
+
+
+class CodeExpiredError(ApiError):
+    status_code = 400
+    code = "code_expired"
+
+
+class MailUnavailableError(ApiError):
+    status_code = 503
+    code = "mail_unavailable"

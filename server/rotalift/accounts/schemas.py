@@ -1,0 +1,60 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import BeforeValidator, EmailStr, Field, StringConstraints, model_validator
+
+from rotalift.entitlements.schemas import Entitlement
+from rotalift.schemas import RequestModel, ResponseModel, StorableText
+
+
+def normalize_email(value: object) -> str:
+    return "".join(str(value).split()).lower()
+
+
+Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
+DisplayName = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=40, pattern=r"^[^\x00-\x1f\x7f]*$"
+    ),
+]
+
+
+class Consent(ResponseModel):
+    """`aiSharing` is null until the user answers for the current AI provider."""
+
+    sync: bool
+    ai_sharing: bool | None
+    score_sharing: bool
+    health: bool
+
+
+class Account(ResponseModel):
+    id: UUID
+    email: str
+    display_name: str | None
+    entitlement: Entitlement
+    consent: Consent
+    ai_provider_name: str | None
+    server_time: datetime
+
+
+class AccountUpdate(RequestModel):
+    display_name: DisplayName
+
+
+class ConsentUpdate(RequestModel):
+    """An absent or null choice is unchanged. `aiProviderName` is the name that the user saw."""
+
+    sync: bool | None = None
+    ai_sharing: bool | None = None
+    ai_provider_name: Annotated[StorableText, Field(max_length=100)] | None = None
+    score_sharing: bool | None = None
+    health: bool | None = None
+
+    @model_validator(mode="after")
+    def require_provider_name(self) -> Self:
+        if self.ai_sharing is not None and self.ai_provider_name is None:
+            raise ValueError("aiProviderName is required with aiSharing")
+        return self
