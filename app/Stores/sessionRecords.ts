@@ -15,7 +15,7 @@ import {
 import type { RecordReader } from '@Services/Storage/RecordReader';
 import { getDatePart } from '@Utils/clockTimes';
 import { type DateRange, isDateInRange, type IsoDate } from '@Utils/dates';
-import { isEqual, sortBy, takeRight, uniqBy } from 'es-toolkit';
+import { isEqual, sortBy, uniqBy, without } from 'es-toolkit';
 
 import { buildDeletes, buildSaves, type RecordChange } from './recordChanges';
 
@@ -28,6 +28,10 @@ export interface SessionReader {
   listUpcoming(startDate: IsoDate): Session[];
   /** Returns the last `count` `done` sessions, latest first. */
   listLatestFinished(count: number): Session[];
+  /** Returns the dates that have a `done` session, latest first, without parsing any. */
+  listFinishedDates(): IsoDate[];
+  /** Returns the `done` sessions of `dates`, latest first. */
+  listFinishedOnDates(dates: readonly IsoDate[]): Session[];
   /** Returns the `inProgress` session that started last. */
   getUnfinished(): Session | undefined;
 }
@@ -43,9 +47,15 @@ export function createSessionReader(
       uniqBy(records, ({ id }) => id).flatMap(({ id }) => getById(id) ?? []),
       ['scheduledAt', 'id'],
     );
+  const listFinishedDates = (): IsoDate[] =>
+    without(logs.listDates(), UNSTARTED_LOG_DATE, UNFINISHED_LOG_DATE).reverse();
+  const listFinishedOnDates = (dates: readonly IsoDate[]): Session[] =>
+    joinRecords(dates.flatMap((date) => logs.listOnDate(date))).reverse();
 
   return {
     getById,
+    listFinishedDates,
+    listFinishedOnDates,
     listInRange: (dateRange) =>
       joinRecords([
         ...schedules.listInRange(dateRange),
@@ -54,13 +64,8 @@ export function createSessionReader(
       ]).filter(({ scheduledAt }) => isDateInRange(getDatePart(scheduledAt), dateRange)),
     listUpcoming: (startDate) =>
       joinRecords(schedules.listFromDate(startDate)).filter(({ status }) => status === 'planned'),
-    listLatestFinished(count) {
-      const dates = logs
-        .listDates()
-        .filter((date) => date !== UNSTARTED_LOG_DATE && date !== UNFINISHED_LOG_DATE);
-      const latestLogs = takeRight(dates, count).flatMap((date) => logs.listOnDate(date));
-      return joinRecords(latestLogs).reverse().slice(0, count);
-    },
+    listLatestFinished: (count) =>
+      listFinishedOnDates(listFinishedDates().slice(0, count)).slice(0, count),
     getUnfinished: () => joinRecords(logs.listOnDate(UNFINISHED_LOG_DATE)).at(-1),
   };
 }
@@ -81,6 +86,11 @@ export function buildSessionEdit(session: Session, update: Partial<Session>): Re
   return buildSessionSaves([{ ...session, ...update }]).filter(
     ({ record }, index) => !isEqual(record, currentSaves[index]?.record),
   );
+}
+
+/** Keeps the stored schedule, to which the session returns if its start is canceled. */
+export function buildSessionLogSave(session: Session): RecordChange[] {
+  return buildSaves(sessionLogCollection, [splitSession(session).log]);
 }
 
 export function buildSessionDeletes(sessions: readonly StoredRecord[]): RecordChange[] {

@@ -1,7 +1,79 @@
+import type { Session, SessionExercise } from '@Domain/Workouts/session';
+import { toKilograms } from '@Domain/Workouts/weights';
 import type { RecordChange } from '@Stores/recordChanges';
+import { buildSessionSaves } from '@Stores/sessionRecords';
+import { addDays, countDaysBetween, listDatesInRange } from '@Utils/dates';
+import { range } from 'es-toolkit';
 
+import { getSampleShiftTemplate } from './buildSampleSchedule';
 import type { SampleOptions } from './sampleOptions';
 
-export function buildSampleWorkouts(_options: SampleOptions): RecordChange[] {
-  return [];
+const FUTURE_DAYS = 12;
+const SET_COUNT = 3;
+const LOAD_STEP_POUNDS = 5;
+/** Loads rise toward today's, and were 75% of them this many days ago. */
+const PROGRESSION_DAYS = 90;
+
+interface SampleExercise {
+  exerciseId: string;
+  reps: number;
+  pounds?: number;
+}
+
+const UPPER_BODY: SampleExercise[] = [
+  { exerciseId: 'barbell-bench-press', reps: 8, pounds: 155 },
+  { exerciseId: 'barbell-row', reps: 8, pounds: 135 },
+  { exerciseId: 'dumbbell-shoulder-press', reps: 10, pounds: 40 },
+  { exerciseId: 'pull-up', reps: 6 },
+];
+const LOWER_BODY: SampleExercise[] = [
+  { exerciseId: 'barbell-back-squat', reps: 6, pounds: 205 },
+  { exerciseId: 'barbell-romanian-deadlift', reps: 8, pounds: 185 },
+  { exerciseId: 'dumbbell-reverse-lunge', reps: 10, pounds: 35 },
+  { exerciseId: 'plank', reps: 45 },
+];
+
+function buildSampleExercise(
+  { exerciseId, reps, pounds }: SampleExercise,
+  daysAgo: number,
+): SessionExercise {
+  const done = daysAgo > 0;
+  const loadFactor = 0.5 + (0.5 * PROGRESSION_DAYS) / (PROGRESSION_DAYS + daysAgo);
+  const weightKg =
+    done && pounds !== undefined
+      ? toKilograms(Math.round((pounds * loadFactor) / LOAD_STEP_POUNDS) * LOAD_STEP_POUNDS, 'lb')
+      : undefined;
+  const sets = range(SET_COUNT).map((index) => {
+    const extraReps = Math.max((daysAgo % SET_COUNT) - index, 0);
+    return { reps: reps + extraReps, weightKg, done };
+  });
+  return { exerciseId, sets };
+}
+
+/** Alternates upper and lower body on each day off that does not follow a night shift. */
+export function buildSampleWorkouts({ today, historyDays, seed }: SampleOptions): RecordChange[] {
+  const dates = listDatesInRange({
+    startDate: addDays(today, -historyDays),
+    endDate: addDays(today, FUTURE_DAYS),
+  }).filter(
+    (date) =>
+      getSampleShiftTemplate(date, seed) === null &&
+      getSampleShiftTemplate(addDays(date, -1), seed)?.kind !== 'night',
+  );
+
+  return buildSessionSaves(
+    dates.map((date, index): Session => {
+      const isUpperBody = (dates.length - index) % 2 === 0;
+      return {
+        id: `sample-session-${date}`,
+        title: isUpperBody ? 'Upper body' : 'Lower body',
+        scheduledAt: `${date}T17:30`,
+        durationMinutes: isUpperBody ? 50 : 45,
+        status: date < today ? 'done' : 'planned',
+        exercises: (isUpperBody ? UPPER_BODY : LOWER_BODY).map((exercise) =>
+          buildSampleExercise(exercise, countDaysBetween(date, today)),
+        ),
+      };
+    }),
+  );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { decimalSchema, idSchema, localDateTimeSchema } from '../fieldSchemas';
 
 export const DEFAULT_SESSION_TITLE = 'Workout';
+export const DEFAULT_SESSION_MINUTES = 45;
 export const MAX_SESSION_TITLE_LENGTH = 60;
 export const MAX_SESSION_MINUTES = 600;
 export const MAX_EXERCISE_COUNT = 30;
@@ -67,8 +68,6 @@ export const SESSION_STATUS_LABELS: Record<SessionStatus, string> = {
   skipped: 'Skipped',
 };
 
-const FALLBACK_DURATION_MINUTES = 45;
-
 export function hasStarted({ status }: Pick<Session, 'status'>): boolean {
   return status === 'inProgress' || status === 'done';
 }
@@ -85,7 +84,7 @@ export function joinSession(
     ...schedule,
     id: log.id,
     scheduledAt,
-    durationMinutes: log.elapsedMinutes ?? schedule?.durationMinutes ?? FALLBACK_DURATION_MINUTES,
+    durationMinutes: log.elapsedMinutes ?? schedule?.durationMinutes ?? DEFAULT_SESSION_MINUTES,
     status: log.status,
     exercises: log.exercises,
   };

@@ -4,6 +4,7 @@ import {
   type SessionSchedule,
   sessionScheduleSchema,
 } from '@Domain/Workouts/session';
+import { type RestTimer, restTimerSchema } from '@Domain/Workouts/Sessions/restTimer';
 import { getDatePart } from '@Utils/clockTimes';
 
 import type { Collection } from '../Collection';
@@ -28,4 +29,10 @@ export const sessionLogCollection: Collection<SessionLog> = {
     if (status === 'inProgress') return UNFINISHED_LOG_DATE;
     return status === 'done' && startedAt ? getDatePart(startedAt) : UNSTARTED_LOG_DATE;
   },
+};
+
+export const restTimerCollection: Collection<RestTimer> = {
+  name: 'restTimer',
+  scope: 'deviceAccount',
+  schema: restTimerSchema,
 };
