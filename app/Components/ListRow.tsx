@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A highlighted line below the subtitle. */
+  warning?: string;
   icon?: IconName;
   /** Replaces the icon: a color dot or a thumbnail. */
   leading?: React.ReactNode;
@@ -25,6 +27,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  warning,
   icon,
   leading,
   value,
@@ -42,6 +45,7 @@ export function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
+        {Boolean(warning) && <Caption color="warningText">{warning}</Caption>}
       </Column>
       {value !== undefined && (
         <AppText color="secondaryText" align="right" style={styles.value}>

@@ -12,8 +12,11 @@ export interface EditorScreen {
   closeScreen(): void;
 }
 
-/** Asks before the user leaves unsaved input, and ignores a second tap on Save. */
-export function useEditorScreen(isDirty: boolean): EditorScreen {
+/**
+ * Asks before the user leaves unsaved input, and ignores a second tap on Save. Closing goes back
+ * one screen unless `leaveScreen` navigates elsewhere.
+ */
+export function useEditorScreen(isDirty: boolean, leaveScreen?: () => void): EditorScreen {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const commitChanges = useCommitChanges();
@@ -34,7 +37,7 @@ export function useEditorScreen(isDirty: boolean): EditorScreen {
   const closeScreen = (): void => {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    navigation.goBack();
+    (leaveScreen ?? navigation.goBack)();
   };
 
   return {

@@ -9,6 +9,7 @@ import { useMemo } from 'react';
 import { accountScreens } from './accountScreens';
 import { exerciseScreens } from './exerciseScreens';
 import { foodScreens } from './foodScreens';
+import { payScreens } from './payScreens';
 import { scheduleScreens } from './scheduleScreens';
 import { sessionScreens } from './sessionScreens';
 import { Stack } from './Stack';
@@ -34,6 +35,7 @@ export function RootNavigator(): React.ReactNode {
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
           {scheduleScreens}
+          {payScreens}
           {foodScreens}
           {workoutScreens}
           {sessionScreens}

@@ -26,7 +26,8 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
   formatDate(date: IsoDate, style: DateStyle): string;
-  formatDateRange(dateRange: DateRange): string;
+  /** Omits the year if the range ends in the year of `today`. */
+  formatDateRange(dateRange: DateRange, today?: IsoDate): string;
   formatTime(time: ClockTime): string;
   /** For an axis: "15:00" or "3 PM". */
   formatHour(hour: number): string;
@@ -94,10 +95,11 @@ export function createFormatters(locale: {
   return {
     formatDate,
     formatTime,
-    formatDateRange: ({ startDate, endDate }) => {
-      const isSameYear = formatDate(startDate, 'year') === formatDate(endDate, 'year');
-      const startStyle = isSameYear ? 'dayMonth' : 'withYear';
-      return `${formatDate(startDate, startStyle)} – ${formatDate(endDate, 'withYear')}`;
+    formatDateRange: ({ startDate, endDate }, today) => {
+      const endYear = endDate.slice(0, 4);
+      const endStyle = today?.startsWith(endYear) ? 'dayMonth' : 'withYear';
+      const startStyle = startDate.startsWith(endYear) ? 'dayMonth' : endStyle;
+      return `${formatDate(startDate, startStyle)} – ${formatDate(endDate, endStyle)}`;
     },
     formatHour: (hour) => getTimeFormat(uses24HourClock).format(Date.UTC(2000, 0, 1, hour)),
     formatTimeSpan: ({ start, end }) => `${formatTime(start)} – ${formatTime(end)}`,

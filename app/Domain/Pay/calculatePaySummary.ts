@@ -7,8 +7,8 @@ import type { Shift } from '../Schedule/shift';
 import type { Workplace } from '../Schedule/workplace';
 import { calculateShiftPay, type ShiftPay } from './calculateShiftPay';
 import { divideBy60, getPercentage, PayDecimal, sumDecimals } from './decimals';
-import { getCalculationRange, getOvertimeWindow } from './payPeriods';
-import type { Deduction, PaySettings } from './paySettings';
+import { countPayPeriods, getCalculationRange } from './payPeriods';
+import type { PaySettings } from './paySettings';
 
 export interface PaySummaryInput {
   /** The shifts of one employer, in any order, including those outside `period`. */
@@ -35,42 +35,35 @@ export interface PaySummary {
   shiftPays: ShiftPay[];
 }
 
-function getDeductionRateMinutes({ type, value }: Deduction, grossRateMinutes: Decimal): Decimal {
-  return type === 'pct'
-    ? getPercentage(grossRateMinutes, value)
-    : new PayDecimal(value).times(MINUTES_PER_HOUR);
-}
-
-/** Overtime is paid at the window's average rate, so it needs the rate of every shift in it. */
-function isMissingRate(
-  shiftPay: ShiftPay,
-  unratedPays: ShiftPay[],
-  paySettings: PaySettings,
-): boolean {
-  if (shiftPay.overtimeMinutes.isZero()) return shiftPay.hourlyPay.isRateMissing;
-  const window = getOvertimeWindow(shiftPay.shift.date, paySettings);
-  return unratedPays.some(({ shift }) => isDateInRange(shift.date, window));
-}
-
-export function calculatePaySummary({
+function listPeriodShiftPays({
   shifts,
   workplaces,
   paySettings,
   period,
-}: PaySummaryInput): PaySummary {
+}: PaySummaryInput): ShiftPay[] {
   const calculationRange = getCalculationRange(period, paySettings);
-  const windowShifts = shifts.filter((shift) => isDateInRange(shift.date, calculationRange));
-  const windowPays = calculateShiftPay(windowShifts, workplaces, paySettings);
-  const unratedPays = windowPays.filter(({ hourlyPay }) => hourlyPay.isRateMissing);
-  const shiftPays = windowPays.filter(({ shift }) => isDateInRange(shift.date, period));
+  const windowShifts = shifts.filter(({ date }) => isDateInRange(date, calculationRange));
+  return calculateShiftPay(windowShifts, workplaces, paySettings).filter(({ shift }) =>
+    isDateInRange(shift.date, period),
+  );
+}
 
+/** Fixed deductions apply `paidPeriodCount` times. */
+function summarizePay(
+  shiftPays: ShiftPay[],
+  paySettings: PaySettings,
+  paidPeriodCount: number,
+): PaySummary {
   const paidMinutes = sumBy(shiftPays, (shiftPay) => shiftPay.paidMinutes);
   const overtimeMinutes = sumDecimals(shiftPays, (shiftPay) => shiftPay.overtimeMinutes);
   const grossRateMinutes = sumDecimals(shiftPays, (shiftPay) => shiftPay.grossRateMinutes);
   const taxRateMinutes = getPercentage(grossRateMinutes, paySettings.taxPct);
-  const deductions = (paidMinutes > 0 ? paySettings.deductions : []).map((deduction) => ({
-    name: deduction.name,
-    rateMinutes: getDeductionRateMinutes(deduction, grossRateMinutes),
+  const deductions = paySettings.deductions.map(({ name, type, value }) => ({
+    name,
+    rateMinutes:
+      type === 'pct'
+        ? getPercentage(grossRateMinutes, value)
+        : new PayDecimal(value).times(paidPeriodCount * MINUTES_PER_HOUR),
   }));
   const deductionRateMinutes = sumDecimals(deductions, ({ rateMinutes }) => rateMinutes);
 
@@ -87,7 +80,22 @@ export function calculatePaySummary({
     deductionTotal: divideBy60(deductionRateMinutes),
     tax: divideBy60(taxRateMinutes),
     net: divideBy60(grossRateMinutes.minus(deductionRateMinutes).minus(taxRateMinutes)),
-    hasMissingRate: shiftPays.some((shiftPay) => isMissingRate(shiftPay, unratedPays, paySettings)),
+    hasMissingRate: shiftPays.some(({ isPayUnknown }) => isPayUnknown),
     shiftPays,
   };
+}
+
+export function calculatePaySummary(input: PaySummaryInput): PaySummary {
+  const shiftPays = listPeriodShiftPays(input);
+  const hasPaidHours = shiftPays.some(({ paidMinutes }) => paidMinutes > 0);
+  return summarizePay(shiftPays, input.paySettings, hasPaidHours ? 1 : 0);
+}
+
+/** Like `calculatePaySummary`, for a `period` that spans several pay periods, such as a year. */
+export function calculateMultiPeriodSummary(input: PaySummaryInput): PaySummary {
+  const shiftPays = listPeriodShiftPays(input);
+  const paidDates = shiftPays
+    .filter(({ paidMinutes }) => paidMinutes > 0)
+    .map(({ shift }) => shift.date);
+  return summarizePay(shiftPays, input.paySettings, countPayPeriods(paidDates, input.paySettings));
 }

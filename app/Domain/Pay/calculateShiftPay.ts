@@ -25,6 +25,8 @@ export interface ShiftPay extends RatedShift {
   /** What overtime earns on top of the hourly pay. */
   overtimeRateMinutes: Decimal;
   grossRateMinutes: Decimal;
+  /** The shift has no rate, or its overtime depends on another shift that has none. */
+  isPayUnknown: boolean;
 }
 
 /** Returns how many of `minutes` lie above the threshold when they follow `earlierMinutes`. */
@@ -52,6 +54,8 @@ function calculateWindowPay(ratedShifts: RatedShift[], paySettings: PaySettings)
       : sumDecimals(ratedShifts, getStraightRateMinutes).div(windowMinutes);
   const extraOvertimeRate = averageRate.times(new PayDecimal(overtimeMult).minus(1));
 
+  const isAverageUnknown = ratedShifts.some(({ hourlyPay }) => hourlyPay.isRateMissing);
+
   const minutesByDate = new Map<IsoDate, Decimal>();
   let countedMinutes = ZERO;
 
@@ -71,7 +75,10 @@ function calculateWindowPay(ratedShifts: RatedShift[], paySettings: PaySettings)
     const overtimeMinutes = dailyOvertime.plus(windowOvertime);
     const overtimeRateMinutes = extraOvertimeRate.times(overtimeMinutes);
     const grossRateMinutes = getStraightRateMinutes(ratedShift).plus(overtimeRateMinutes);
-    return { ...ratedShift, overtimeMinutes, overtimeRateMinutes, grossRateMinutes };
+    const isPayUnknown = overtimeMinutes.isZero()
+      ? ratedShift.hourlyPay.isRateMissing
+      : isAverageUnknown;
+    return { ...ratedShift, overtimeMinutes, overtimeRateMinutes, grossRateMinutes, isPayUnknown };
   });
 }
 

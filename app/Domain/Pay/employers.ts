@@ -1,7 +1,10 @@
+import type { DateRange } from '@Utils/dates';
 import { groupBy } from 'es-toolkit';
 
 import type { Shift } from '../Schedule/shift';
 import type { Workplace } from '../Schedule/workplace';
+import { calculatePaySummary, type PaySummary, type PaySummaryInput } from './calculatePaySummary';
+import { getCalculationRange } from './payPeriods';
 import type { PaySettings } from './paySettings';
 
 /** The workplaces that share one PaySettings, and with it overtime, periods and deductions. */
@@ -30,4 +33,35 @@ export function listEmployers(
 export function filterEmployerShifts(shifts: readonly Shift[], employer: Employer): Shift[] {
   const workplaceIds = new Set(employer.workplaces.map(({ id }) => id));
   return shifts.filter(({ workplaceId }) => workplaceIds.has(workplaceId));
+}
+
+/** `confirmed` counts confirmed shifts only, and `projected` all shifts. */
+export type PayBasis = 'confirmed' | 'projected';
+export type PeriodPay = Record<PayBasis, PaySummary>;
+
+type ListShifts = (dateRange: DateRange) => Shift[];
+
+export function buildPayInput(
+  employer: Employer,
+  period: DateRange,
+  basis: PayBasis,
+  listShifts: ListShifts,
+): PaySummaryInput {
+  const { paySettings, workplaces } = employer;
+  const shifts = filterEmployerShifts(
+    listShifts(getCalculationRange(period, paySettings)),
+    employer,
+  ).filter(({ status }) => basis === 'projected' || status === 'confirmed');
+  return { shifts, workplaces, paySettings, period };
+}
+
+export function calculatePeriodPay(
+  employer: Employer,
+  period: DateRange,
+  listShifts: ListShifts,
+): PeriodPay {
+  return {
+    confirmed: calculatePaySummary(buildPayInput(employer, period, 'confirmed', listShifts)),
+    projected: calculatePaySummary(buildPayInput(employer, period, 'projected', listShifts)),
+  };
 }

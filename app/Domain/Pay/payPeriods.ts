@@ -64,6 +64,18 @@ export function listRecentPayPeriods(
   return [...listRecentPayPeriods(previousPeriod, count - 1, settings), lastPeriod];
 }
 
+/** Returns how many pay periods contain at least one of `dates`. */
+export function countPayPeriods(dates: readonly IsoDate[], settings: PeriodSettings): number {
+  let periodCount = 0;
+  let countedUntil = '';
+  for (const date of [...dates].sort()) {
+    if (date <= countedUntil) continue;
+    periodCount += 1;
+    countedUntil = getPayPeriod(date, settings).endDate;
+  }
+  return periodCount;
+}
+
 export function getOvertimeWindow(date: IsoDate, paySettings: PaySettings): DateRange {
   return getCycleRange(date, paySettings.overtimeAnchorDate, paySettings.overtimeWindowDays);
 }

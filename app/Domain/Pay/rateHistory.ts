@@ -71,12 +71,17 @@ export function preserveEmployerRate(
   previousRate: string,
   fromDate: IsoDate,
 ): Workplace {
-  const usesEmployerRate = getPayTerms(workplace, fromDate).rate === undefined;
+  const isAffected = getPayTerms(workplace, fromDate).rate === undefined;
   return mapPayTerms(
-    usesEmployerRate ? changePayTerms(workplace, {}, fromDate) : workplace,
+    isAffected ? changePayTerms(workplace, {}, fromDate) : workplace,
     (terms, effectiveDate) =>
       effectiveDate === null || effectiveDate < fromDate
         ? { ...terms, rate: terms.rate ?? previousRate }
         : terms,
   );
+}
+
+/** Whether the workplace has no rate of its own at some time, past or future. */
+export function usesEmployerRate({ defaultRate, rateChanges }: Workplace): boolean {
+  return defaultRate === undefined || rateChanges.some(({ rate }) => rate === undefined);
 }

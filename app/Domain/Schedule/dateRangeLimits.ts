@@ -1,4 +1,4 @@
-import { countDaysInRange, type DateRange } from '@Utils/dates';
+import { addDays, addMonths, countDaysInRange, type DateRange, type IsoDate } from '@Utils/dates';
 
 export const MAX_RANGE_DAYS = 366;
 
@@ -11,4 +11,9 @@ export function getDateRangeError(
   if (dayCount < 1) return "The last day can't be before the first day.";
   if (dayCount > maxDays) return `That's ${dayCount} days. Choose up to ${maxDays} at a time.`;
   return undefined;
+}
+
+/** Returns the last date of the twelve months that begin on `startDate`. */
+export function getYearEndFrom(startDate: IsoDate): IsoDate {
+  return addDays(addMonths(startDate, 12), -1);
 }

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { rateField } from '../Pay/payFields';
 import { MAX_NOTE_LENGTH, type Shift, type ShiftDraft, shiftSchema } from './shift';
 
+export const OVERLAP_MESSAGE = 'You already have a shift at this workplace during these hours.';
 export const MISSING_WORKPLACE_MESSAGE = 'Choose or add a workplace.';
 
 /** Parses a typed break, where empty means none. */

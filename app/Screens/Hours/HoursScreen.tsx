@@ -1,5 +1,64 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { ChoiceField } from '@Components/Fields/ChoiceField';
+import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
+import { useToday } from '@Hooks/useDeviceState';
+import { useEmployers } from '@Hooks/useEmployers';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { PeriodHours } from './Components/PeriodHours';
 
 export function HoursScreen(): React.ReactNode {
-  return <Screen title="Hours" />;
+  const navigation = useNavigation();
+  const today = useToday();
+  const employers = useEmployers();
+  const [chosenId, setChosenId] = useState<string>();
+  const employer = employers.find(({ paySettings }) => paySettings.id === chosenId) ?? employers[0];
+
+  if (!employer) {
+    return (
+      <Screen title="Hours">
+        <EmptyState
+          icon="time-outline"
+          title="No hours yet"
+          message="Add a shift to see your hours and estimated pay. They stay on this phone."
+        >
+          <Button
+            label="Add a shift"
+            onPress={() => navigation.navigate('ShiftEditor', { dates: [today] })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const paySettingsId = employer.paySettings.id;
+  return (
+    <Screen
+      title="Hours"
+      headerActions={
+        <IconButton
+          icon="settings-outline"
+          label="Pay settings"
+          onPress={() => navigation.navigate('PaySettings', { paySettingsId })}
+        />
+      }
+    >
+      {employers.length > 1 && (
+        <ChoiceField
+          isLabelHidden
+          label="Employer"
+          choices={employers.map(({ name, paySettings }) => ({
+            value: paySettings.id,
+            label: name,
+          }))}
+          value={paySettingsId}
+          onChange={setChosenId}
+        />
+      )}
+      <PeriodHours employer={employer} />
+    </Screen>
+  );
 }

@@ -1,8 +1,9 @@
+import type { PageFormat } from '@Domain/Schedule/Export/pageFormat';
+
 export interface PdfDocument {
   fileName: string;
   html: string;
-  /** In points, at 72 per inch. */
-  page: { width: number; height: number; margin: number };
+  page: PageFormat;
 }
 
 export interface TextFile {

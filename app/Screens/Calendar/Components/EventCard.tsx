@@ -14,7 +14,8 @@ export function EventCard({ event }: { event: CalendarEvent }): React.ReactNode 
   const commitChanges = useCommitChanges();
   const { formatTimeSpan } = useFormatters();
   const { label, icon } = EVENT_TYPES[event.type];
-  const openEditor = (): void => navigation.navigate('EventEditor', { eventId: event.id });
+  const openEditor = (): void =>
+    navigation.navigate('EventEditor', { eventId: event.id, date: event.date });
 
   return (
     <ItemCard

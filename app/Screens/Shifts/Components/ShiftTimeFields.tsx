@@ -1,9 +1,7 @@
-import { Banner } from '@Components/Banner';
 import { ChoiceField } from '@Components/Fields/ChoiceField';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { FormNumberField } from '@Components/Fields/FormFields';
-import { getPaidMinutes, hasClockChange } from '@Domain/Pay/paidTime';
 import {
   inferShiftKind,
   SHIFT_KINDS,
@@ -14,14 +12,14 @@ import {
 import { parseBreakInput } from '@Domain/Schedule/shiftForm';
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
-import { isOvernight, type TimeSpan } from '@Utils/intervals';
-import { formatDuration, joinDetails } from '@Utils/text';
+import type { TimeSpan } from '@Utils/intervals';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { ShiftForm } from '../hooks/useShiftForm';
+import { PaidTimeBanner } from './PaidTimeBanner';
 
-const KIND_CHOICES = shiftKindSchema.options.map((kind) => ({
+export const KIND_CHOICES = shiftKindSchema.options.map((kind) => ({
   value: kind,
   label: SHIFT_KINDS[kind].label,
   icon: SHIFT_KINDS[kind].icon,
@@ -96,14 +94,7 @@ export function ShiftTimeFields({
         suffix="min"
         inputMode="numeric"
       />
-      <Banner
-        icon="hourglass-outline"
-        message={joinDetails(
-          `${formatDuration(getPaidMinutes(times, timeZone))} paid`,
-          isOvernight(times) && 'Ends next day',
-          hasClockChange(times, timeZone) && 'Clocks change',
-        )}
-      />
+      <PaidTimeBanner shift={times} timeZone={timeZone} />
     </>
   );
 }

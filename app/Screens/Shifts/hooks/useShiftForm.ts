@@ -4,7 +4,12 @@ import {
   SHIFT_KINDS,
   type ShiftTemplate,
 } from '@Domain/Schedule/shift';
-import { applyShiftEdit, shiftFormSchema, toShiftFormValues } from '@Domain/Schedule/shiftForm';
+import {
+  applyShiftEdit,
+  OVERLAP_MESSAGE,
+  shiftFormSchema,
+  toShiftFormValues,
+} from '@Domain/Schedule/shiftForm';
 import {
   describeAdditions,
   findOtherWorkplaceOverlaps,
@@ -24,8 +29,6 @@ import { formatCount } from '@Utils/text';
 import { useWatch } from 'react-hook-form';
 
 import { useShiftPresets } from './useShiftPresets';
-
-const OVERLAP_MESSAGE = 'You already have a shift at this workplace during these hours.';
 
 export type ShiftForm = ZodForm<typeof shiftFormSchema>;
 

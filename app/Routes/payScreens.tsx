@@ -1,0 +1,13 @@
+import { HoursExportScreen } from '@Screens/Hours/HoursExportScreen';
+import { PaySummaryScreen } from '@Screens/Hours/PaySummaryScreen';
+import { PaySettingsScreen } from '@Screens/PaySettings/PaySettingsScreen';
+
+import { Stack } from './Stack';
+
+export const payScreens = (
+  <>
+    <Stack.Screen name="PaySettings" component={PaySettingsScreen} />
+    <Stack.Screen name="PaySummary" component={PaySummaryScreen} />
+    <Stack.Screen name="HoursExport" component={HoursExportScreen} />
+  </>
+);

@@ -1,0 +1,77 @@
+import { Button } from '@Components/Button';
+import { FieldRow } from '@Components/Fields/FieldRow';
+import { FormDateTimeField, FormTextField } from '@Components/Fields/FormFields';
+import { Screen } from '@Components/Screen';
+import { SwitchRow } from '@Components/SwitchRow';
+import { useServices } from '@Contexts/ServicesContext';
+import { type CalendarEvent, EVENT_TYPES } from '@Domain/Schedule/calendarEvent';
+import {
+  DEFAULT_EVENT_TIMES,
+  eventFormSchema,
+  toEventFormValues,
+} from '@Domain/Schedule/eventForm';
+import { useEditorScreen } from '@Hooks/useEditorScreen';
+import { useRecords } from '@Hooks/useRecords';
+import { useZodForm } from '@Hooks/useZodForm';
+import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
+import { buildSaves } from '@Stores/recordChanges';
+import type { ScreenProps } from '@Types/routes';
+import { isOvernight } from '@Utils/intervals';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): React.ReactNode {
+  const { date, eventId } = route.params;
+  const { generateId } = useServices();
+  const events = useRecords(eventCollection);
+  const [event] = useState((): CalendarEvent => {
+    const id = eventId ?? generateId();
+    return events.getById(id) ?? { id, date, type: 'personal', title: '', ...DEFAULT_EVENT_TIMES };
+  });
+  const { control, formState, handleSubmit, setValue } = useZodForm(
+    eventFormSchema,
+    toEventFormValues(event),
+  );
+  const { commitAndClose } = useEditorScreen(formState.isDirty);
+  const [isAllDay, start, end] = useWatch({ control, name: ['isAllDay', 'start', 'end'] });
+  const { label } = EVENT_TYPES[event.type];
+
+  const saveEvent = handleSubmit((editedEvent) =>
+    commitAndClose(buildSaves(eventCollection, [editedEvent]), `${label} saved`),
+  );
+
+  return (
+    <Screen
+      title={`${eventId ? 'Edit' : 'New'} ${label.toLowerCase()}`}
+      footer={<Button label={`Save ${label.toLowerCase()}`} onPress={saveEvent} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Dentist, school pickup"
+        autoFocus={!eventId}
+      />
+      <FormDateTimeField control={control} name="date" mode="date" label="Date" />
+      {event.type === 'personal' && (
+        <SwitchRow
+          title="All day"
+          value={isAllDay}
+          onChange={(value) => setValue('isAllDay', value, { shouldDirty: true })}
+        />
+      )}
+      {!isAllDay && (
+        <FieldRow>
+          <FormDateTimeField control={control} name="start" mode="time" label="Start" />
+          <FormDateTimeField
+            control={control}
+            name="end"
+            mode="time"
+            label="End"
+            hint={isOvernight({ start, end }) ? 'Ends next day' : undefined}
+          />
+        </FieldRow>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/Caption';
+import { Card } from '@Components/Card';
+import { Row } from '@Components/Layout';
+import { ACCENT_COLOR } from '@Constants/Theme';
+import type { PaySummary } from '@Domain/Pay/calculatePaySummary';
+import type { PeriodPay } from '@Domain/Pay/employers';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { formatDuration } from '@Utils/text';
+import { StyleSheet } from 'react-native';
+
+interface TotalCardProps {
+  label: string;
+  minutes: number;
+  overtimeMinutes: number;
+  payText: string | undefined;
+  tint?: string;
+}
+
+function TotalCard({
+  label,
+  minutes,
+  overtimeMinutes,
+  payText,
+  tint,
+}: TotalCardProps): React.ReactNode {
+  return (
+    <Card accessible testID={`${label} total`} tint={tint} style={styles.card}>
+      <Caption variant="captionStrong">{label}</Caption>
+      <AppText variant="title" style={styles.hours}>
+        {formatDuration(minutes)}
+      </AppText>
+      {payText !== undefined && <AppText variant="captionStrong">{payText}</AppText>}
+      {overtimeMinutes > 0 && (
+        <Caption color="warningText">{formatDuration(overtimeMinutes)} overtime</Caption>
+      )}
+    </Card>
+  );
+}
+
+export function HoursTotals({
+  pay,
+  currency,
+}: {
+  pay: PeriodPay;
+  currency: string;
+}): React.ReactNode {
+  const { formatMoney } = useFormatters();
+  const { confirmed, projected } = pay;
+  const formatGross = (
+    { gross, hasMissingRate }: PaySummary,
+    suffix: string,
+  ): string | undefined =>
+    hasMissingRate || (gross.isZero() && projected.hasMissingRate)
+      ? undefined
+      : `${formatMoney(gross, currency)} ${suffix}`;
+
+  return (
+    <Row align="stretch">
+      <TotalCard
+        label="Confirmed"
+        tint={ACCENT_COLOR}
+        minutes={confirmed.paidMinutes}
+        overtimeMinutes={confirmed.overtimeMinutes}
+        payText={formatGross(confirmed, 'gross')}
+      />
+      <TotalCard
+        label="Scheduled"
+        minutes={projected.paidMinutes - confirmed.paidMinutes}
+        overtimeMinutes={projected.overtimeMinutes - confirmed.overtimeMinutes}
+        payText={
+          projected.paidMinutes > confirmed.paidMinutes
+            ? formatGross(projected, 'in total')
+            : undefined
+        }
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 2, padding: 14 },
+  hours: { fontSize: 22 },
+});

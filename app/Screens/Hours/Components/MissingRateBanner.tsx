@@ -1,0 +1,16 @@
+import { Banner } from '@Components/Banner';
+import { useNavigation } from '@react-navigation/native';
+
+export function MissingRateBanner({ paySettingsId }: { paySettingsId: string }): React.ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Banner
+      tone="warning"
+      message="Add your hourly rate to see estimated pay."
+      action={{
+        label: 'Add rate',
+        onPress: () => navigation.navigate('PaySettings', { paySettingsId }),
+      }}
+    />
+  );
+}

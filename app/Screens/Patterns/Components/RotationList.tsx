@@ -1,0 +1,40 @@
+import { Caption } from '@Components/Caption';
+import { ItemCard } from '@Components/ItemCard';
+import { Column } from '@Components/Layout';
+import { ListRow } from '@Components/ListRow';
+import { ACCENT_COLOR } from '@Constants/Theme';
+import { BUILT_IN_ROTATIONS, CUSTOM_ROTATION, type Rotation } from '@Domain/Schedule/rotations';
+import { getSpanMinutes } from '@Utils/intervals';
+import { formatDuration } from '@Utils/text';
+
+import { SequenceStrip } from './SequenceStrip';
+
+export function RotationList({
+  onSelect,
+}: {
+  onSelect(rotation: Rotation): void;
+}): React.ReactNode {
+  return (
+    <Column gap="sm">
+      <ListRow
+        icon="construct-outline"
+        title="Build my own"
+        subtitle="Any cycle of 1 to 28 days"
+        onPress={() => onSelect(CUSTOM_ROTATION)}
+      />
+      <Caption>Names vary between employers, so check the sequence. You can edit it next.</Caption>
+      {BUILT_IN_ROTATIONS.map((rotation) => (
+        <ItemCard
+          key={rotation.name}
+          color={ACCENT_COLOR}
+          icon="repeat"
+          title={rotation.name}
+          subtitle={`${formatDuration(getSpanMinutes(rotation.times.day))} shifts · ${rotation.kinds.length}-day cycle`}
+          onPress={() => onSelect(rotation)}
+        >
+          <SequenceStrip kinds={rotation.kinds} color={ACCENT_COLOR} />
+        </ItemCard>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,23 @@
+import { Banner } from '@Components/Banner';
+import { getPaidMinutes, hasClockChange } from '@Domain/Pay/paidTime';
+import type { Shift } from '@Domain/Schedule/shift';
+import { isOvernight } from '@Utils/intervals';
+import { formatDuration, joinDetails } from '@Utils/text';
+
+interface PaidTimeBannerProps {
+  shift: Pick<Shift, 'date' | 'start' | 'end' | 'breakMin'>;
+  timeZone: string;
+}
+
+export function PaidTimeBanner({ shift, timeZone }: PaidTimeBannerProps): React.ReactNode {
+  return (
+    <Banner
+      icon="hourglass-outline"
+      message={joinDetails(
+        `${formatDuration(getPaidMinutes(shift, timeZone))} paid`,
+        isOvernight(shift) && 'Ends next day',
+        hasClockChange(shift, timeZone) && 'Clocks change',
+      )}
+    />
+  );
+}
