@@ -1,5 +1,5 @@
 export type WorkoutRouteParams = {
-  WorkoutProfile: undefined;
+  WorkoutProfile: { isForNewPlan: true } | undefined;
   PlanPreview: undefined;
   ConflictReview: undefined;
 };

@@ -1,0 +1,68 @@
+import { MINUTES_PER_DAY, toClockMinutes } from '@Utils/clockTimes';
+
+import type { Timeline } from '../Conflicts/timeline';
+import type { ExerciseLibrary } from '../Exercises/exerciseLibrary';
+import type { Session } from '../session';
+import type { Prescription, WorkoutPlan } from '../workoutPlan';
+import { buildSets, matchesPrescription } from './prescriptions';
+import { type LoadSuggestion, suggestLoad, type TrainingHistory } from './suggestLoad';
+
+export interface AdaptationContext {
+  timeline: Timeline;
+  history: TrainingHistory;
+  library: ExerciseLibrary;
+}
+
+export interface Adaptation {
+  session: Session;
+  /** By exercise id. */
+  loadReasons: Map<string, LoadSuggestion['reason']>;
+  hasDroppedSet: boolean;
+}
+
+/** An overdue session counts as starting now. */
+function isAfterNightShift({ now, workPeriods }: Timeline, { scheduledAt }: Session): boolean {
+  const start = Math.max(toClockMinutes(scheduledAt), now);
+  return workPeriods.some(
+    ({ isNight, end }) => isNight && start >= end && start < end + MINUTES_PER_DAY,
+  );
+}
+
+function listSessionPrescriptions(plan: WorkoutPlan, { id, status }: Session): Prescription[] {
+  if (status !== 'planned') return [];
+  return plan.workouts.find(({ sessionIds }) => sessionIds.includes(id))?.prescriptions ?? [];
+}
+
+/**
+ * Adapts a planned session of `plan` to the history and the shifts. Targets derive from the plan's
+ * prescriptions, so adapting the result again changes nothing, and sets that the user edited stay.
+ */
+export function adaptSession(
+  session: Session,
+  plan: WorkoutPlan,
+  { timeline, history, library }: AdaptationContext,
+): Adaptation {
+  const prescriptions = listSessionPrescriptions(plan, session);
+  const droppedSetCount = isAfterNightShift(timeline, session) ? 1 : 0;
+  const loadReasons: Adaptation['loadReasons'] = new Map();
+  let hasDroppedSet = false;
+
+  const exercises = session.exercises.map((entry) => {
+    const { exerciseId, repRange } = entry;
+    const prescription = prescriptions.find((candidate) => candidate.exerciseId === exerciseId);
+    if (!prescription || !repRange) return entry;
+
+    const suggestion = suggestLoad(library.getExercise(exerciseId), repRange, history);
+    const { reps, weightKg } = suggestion ?? prescription;
+    const setCount = Math.max(prescription.setCount - droppedSetCount, 1);
+    const target = { exerciseId, setCount, reps, weightKg };
+    const isEdited =
+      !matchesPrescription(entry, prescription) && !matchesPrescription(entry, target);
+    if (isEdited) return entry;
+
+    if (suggestion) loadReasons.set(exerciseId, suggestion.reason);
+    hasDroppedSet ||= setCount < prescription.setCount;
+    return { ...entry, sets: buildSets(target) };
+  });
+  return { session: { ...session, exercises }, loadReasons, hasDroppedSet };
+}

@@ -1,0 +1,91 @@
+import { fromClockMinutes, type LocalDateTime, toClockMinutes } from '@Utils/clockTimes';
+import type { IsoDate } from '@Utils/dates';
+import { hasOverlap, type Interval } from '@Utils/intervals';
+import { partition } from 'es-toolkit';
+
+import { findShortRests } from '../../Schedule/shiftQueries';
+import {
+  getDayInterval,
+  getSessionInterval,
+  getTrainingWindow,
+  listFreeStarts,
+  type SessionSlot,
+  type Timeline,
+  type WorkPeriod,
+} from '../Conflicts/timeline';
+
+/** Time to wake up, eat or travel, beyond what the conflict rules require. */
+const MARGIN_MINUTES = 30;
+
+export const PLACEMENT_REASON_LABELS = {
+  dayOff: 'On a day off',
+  afterSleep: 'After time to sleep off your night shift',
+  beforeShift: 'Before your shift, with time to get ready',
+  afterShift: 'After your shift, with time to unwind',
+};
+
+export type PlacementReason = keyof typeof PLACEMENT_REASON_LABELS;
+
+function listPeriodsOnDay({ workPeriods }: Timeline, day: Interval): WorkPeriod[] {
+  return workPeriods.filter((period) => hasOverlap(period.blockedInterval, day));
+}
+
+/** Returns the gaps of under 11 hours between shifts. */
+export function listShortRests({ workPeriods }: Timeline): Interval[] {
+  const restMinutesById = findShortRests(workPeriods.map((period) => period.shift));
+  return workPeriods.flatMap(({ shift, start }) => {
+    const restMinutes = restMinutesById.get(shift.id);
+    return restMinutes === undefined ? [] : { start: start - restMinutes, end: start };
+  });
+}
+
+export function excludeStarts(starts: number[], intervals: readonly Interval[]): number[] {
+  return starts.filter((start) => !intervals.some((gap) => start >= gap.start && start < gap.end));
+}
+
+/** Returns the free starts of `day`: those with a margin first, then nearest mid training hours. */
+export function listRankedStarts(
+  timeline: Timeline,
+  day: Interval,
+  durationMinutes: number,
+): number[] {
+  const trainingWindow = getTrainingWindow(timeline.availability);
+  const idealStart = day.start + (trainingWindow.start + trainingWindow.end) / 2;
+  const periods = listPeriodsOnDay(timeline, day);
+  const hasMargin = (start: number): boolean => {
+    const slot = { start: start - MARGIN_MINUTES, end: start + durationMinutes + MARGIN_MINUTES };
+    return (
+      slot.start >= timeline.now &&
+      !periods.some((period) => hasOverlap(period.blockedInterval, slot))
+    );
+  };
+  const starts = listFreeStarts(timeline, day, durationMinutes).sort(
+    (first, second) =>
+      Math.abs(first - idealStart) - Math.abs(second - idealStart) || first - second,
+  );
+  return partition(starts, hasMargin).flat();
+}
+
+/** Returns the best free slot on `date`. A short gap between shifts is used only as a last resort. */
+export function findBestSlot(
+  timeline: Timeline,
+  date: IsoDate,
+  durationMinutes: number,
+): LocalDateTime | undefined {
+  const day = getDayInterval(toClockMinutes(`${date}T00:00`));
+  const starts = listRankedStarts(timeline, day, durationMinutes);
+  const start = excludeStarts(starts, listShortRests(timeline))[0] ?? starts[0];
+  return start === undefined ? undefined : fromClockMinutes(start);
+}
+
+/** Describes how `slot`, which must not be flagged, relates to the shifts of its day. */
+export function getPlacementReason(timeline: Timeline, slot: SessionSlot): PlacementReason {
+  const { start } = getSessionInterval(slot);
+  const day = getDayInterval(start);
+  const periods = listPeriodsOnDay(timeline, day);
+  if (periods.some((period) => period.isNight && period.end <= start)) return 'afterSleep';
+
+  const period = periods.find((candidate) => hasOverlap(candidate, day));
+  if (!period) return 'dayOff';
+  return start < period.start ? 'beforeShift' : 'afterShift';
+}

@@ -1,0 +1,21 @@
+import { Banner } from '@Components/Banner';
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@Utils/text';
+
+import { useConflicts } from '../hooks/useConflicts';
+
+/** Renders nothing while no session is flagged. */
+export function ConflictBanner(): React.ReactNode {
+  const { navigate } = useNavigation();
+  const { conflicts } = useConflicts();
+  if (conflicts.length === 0) return null;
+
+  const subject = formatCount(conflicts.length, 'workout clashes', 'workouts clash');
+  return (
+    <Banner
+      tone="warning"
+      message={`${subject} with work or sleep.`}
+      action={{ label: 'Review', onPress: () => navigate('ConflictReview') }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { FieldRow } from '@Components/Fields/FieldRow';
+import { FormDateTimeField } from '@Components/Fields/FormFields';
+import { StepperField } from '@Components/Fields/StepperField';
+import { MAX_LIFTING_DAYS } from '@Domain/Workouts/Planning/generatePlan';
+import {
+  DAYS_PER_WEEK_LIMITS,
+  RECOVERY_MINUTES_LIMITS,
+  WORKOUT_MINUTES_LIMITS,
+  type WorkoutProfile,
+} from '@Domain/Workouts/workoutProfile';
+import { formatCount, formatDuration } from '@Utils/text';
+import { type Control, useController, useWatch } from 'react-hook-form';
+
+export function ProfileTimeFields({
+  control,
+}: {
+  control: Control<WorkoutProfile, unknown, WorkoutProfile>;
+}): React.ReactNode {
+  const maxLiftingDays = MAX_LIFTING_DAYS[useWatch({ control, name: 'experience' })];
+  const { field: days } = useController({ control, name: 'daysPerWeek' });
+  const { field: minutes } = useController({ control, name: 'minutes' });
+  const { field: recovery } = useController({ control, name: 'nightRecoveryMinutes' });
+
+  return (
+    <>
+      <StepperField
+        label="Days a week"
+        {...DAYS_PER_WEEK_LIMITS}
+        value={days.value}
+        valueText={formatCount(days.value, 'day')}
+        onChange={days.onChange}
+        hint={
+          days.value > maxLiftingDays
+            ? `You'll lift on ${maxLiftingDays} days. The rest are easy cardio and core.`
+            : `${maxLiftingDays - 1} or ${maxLiftingDays} days suit your experience.`
+        }
+      />
+      <StepperField
+        label="Longest workout"
+        {...WORKOUT_MINUTES_LIMITS}
+        step={5}
+        value={minutes.value}
+        valueText={formatDuration(minutes.value)}
+        onChange={minutes.onChange}
+      />
+      <FieldRow>
+        <FormDateTimeField
+          control={control}
+          name="earliestStart"
+          mode="time"
+          label="Earliest start"
+        />
+        <FormDateTimeField control={control} name="latestEnd" mode="time" label="Latest finish" />
+      </FieldRow>
+      <StepperField
+        label="Sleep after a night shift"
+        {...RECOVERY_MINUTES_LIMITS}
+        step={30}
+        value={recovery.value}
+        valueText={formatDuration(recovery.value)}
+        onChange={recovery.onChange}
+        hint="Kept free of workouts from the end of the shift. Include your trip home."
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Caption } from '@Components/Caption';
+import { Card } from '@Components/Card';
+import { IconTile } from '@Components/IconTile';
+import { Column, Row } from '@Components/Layout';
+import { CATEGORY_COLORS } from '@Constants/ItemColors';
+import { RADIUS, SPACING } from '@Constants/Theme';
+import type { ConflictCause, Proposal } from '@Domain/Workouts/Conflicts/conflicts';
+import type { Session } from '@Domain/Workouts/session';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { createThemedStyles } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
+
+import { useFormatStart } from '../hooks/useFormatStart';
+import { ReasonRow } from './ReasonRow';
+
+const CAUSE_LABELS: Record<ConflictCause['type'], string> = {
+  overlap: 'Overlaps your shift',
+  beforeShift: 'Ends less than an hour before your shift',
+  afterShift: 'Starts less than an hour after your shift',
+  recovery: 'Cuts into your sleep after your shift',
+};
+
+interface ProposalCardProps {
+  proposal: Proposal<Session>;
+  onAccept(): void;
+  onSkip(): void;
+}
+
+export function ProposalCard({ proposal, onAccept, onSkip }: ProposalCardProps): React.ReactNode {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const { formatTimeSpan } = useFormatters();
+  const formatStart = useFormatStart();
+  const { session, cause, proposedStartAt } = proposal;
+  const sessionName = `${session.title}, ${formatStart(session.scheduledAt)}`;
+
+  return (
+    <Card tint={CATEGORY_COLORS.workout} style={styles.card}>
+      <Row gap="md">
+        <IconTile icon="barbell" color={CATEGORY_COLORS.workout} />
+        <Column isFlexible>
+          <AppText variant="bodyStrong">{session.title}</AppText>
+          <Caption>{formatStart(session.scheduledAt)}</Caption>
+        </Column>
+      </Row>
+      <ReasonRow
+        icon={cause.type === 'recovery' ? 'moon-outline' : 'briefcase-outline'}
+        text={`${CAUSE_LABELS[cause.type]}, ${formatTimeSpan(cause.shift)}`}
+      />
+      <Column style={styles.proposal}>
+        <Caption>{proposedStartAt ? 'Move to' : 'No move to suggest'}</Caption>
+        <AppText variant="bodyStrong">
+          {proposedStartAt ? formatStart(proposedStartAt) : 'No free time that day or the next'}
+        </AppText>
+      </Column>
+      <Row isWrapping justify="flex-end">
+        <Button
+          variant="text"
+          label="Pick a time"
+          accessibilityLabel={`Pick a time for ${sessionName}`}
+          onPress={() => navigate('SessionEditor', { sessionId: session.id })}
+        />
+        <Button
+          variant="text"
+          label="Skip"
+          accessibilityLabel={`Skip moving ${sessionName}`}
+          onPress={onSkip}
+        />
+        {proposedStartAt !== null && (
+          <Column style={styles.accept}>
+            <Button
+              label="Accept"
+              accessibilityLabel={`Accept moving ${sessionName}`}
+              onPress={onAccept}
+            />
+          </Column>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: SPACING.md, marginTop: SPACING.md },
+  proposal: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.medium,
+    backgroundColor: colors.background,
+  },
+  accept: { flexGrow: 1 },
+}));
