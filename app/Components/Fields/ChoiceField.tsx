@@ -16,7 +16,7 @@ export interface Choice<Value extends ChoiceValue> extends Pick<
 export interface ChoiceFieldProps<Value extends ChoiceValue, Selection = Value> extends FieldProps {
   choices: readonly Choice<Value>[];
   value: Selection | undefined;
-  onChange(value: Selection): void;
+  onChange(value: NoInfer<Selection>): void;
 }
 
 /** Converts a table of labels by value into choices, in the table's order. */
