@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { equipmentSchema, muscleSchema } from '../exercise';
+import {
+  customExerciseSchema,
+  MAX_EXERCISE_NAME_LENGTH,
+  MAX_INSTRUCTIONS_LENGTH,
+} from './customExercise';
+import { normalizeText } from './searchExercises';
+
+const formSchema = customExerciseSchema.extend({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give this exercise a name.')
+    .max(MAX_EXERCISE_NAME_LENGTH, `A name can be up to ${MAX_EXERCISE_NAME_LENGTH} characters.`),
+  muscle: z.enum(muscleSchema.options, 'Choose the muscle it works most.'),
+  equipment: z.enum(equipmentSchema.options, 'Choose the closest equipment.'),
+  instructions: z
+    .string()
+    .trim()
+    .max(MAX_INSTRUCTIONS_LENGTH, `Steps can be up to ${MAX_INSTRUCTIONS_LENGTH} characters.`),
+});
+
+export type CustomExerciseFormSchema = typeof formSchema;
+
+export function createCustomExerciseFormSchema(
+  existingNames: readonly string[],
+): CustomExerciseFormSchema {
+  return formSchema.refine(
+    ({ name }) => !existingNames.map(normalizeText).includes(normalizeText(name)),
+    {
+      path: ['name'],
+      message: 'There is already an exercise with this name.',
+    },
+  );
+}

@@ -1,0 +1,136 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { TextField } from '@Components/Fields/TextField';
+import { IconButton } from '@Components/IconButton';
+import { Column, Row } from '@Components/Layout';
+import { SPACING } from '@Constants/Theme';
+import {
+  EQUIPMENT_LABELS,
+  type Exercise,
+  MOVEMENT_PATTERN_LABELS,
+  MUSCLE_LABELS,
+} from '@Domain/Workouts/exercise';
+import { MAX_EXERCISE_NAME_LENGTH } from '@Domain/Workouts/Exercises/customExercise';
+import {
+  type ExerciseFilters,
+  filterExercises,
+  searchExercises,
+} from '@Domain/Workouts/Exercises/searchExercises';
+import { useExercises } from '@Hooks/useExercises';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { buildListItems, type ExerciseListItem } from '../exerciseListItems';
+import { FilterChip } from './FilterChip';
+
+interface ExerciseBrowserProps {
+  /** Left out of the list, which starts with the exercises similar to it. */
+  replacedExercise?: Exercise;
+  renderExercise(exercise: Exercise): React.ReactElement;
+  onCreate(initialName: string): void;
+}
+
+/** The search field, filters and results that the library and the picker share. */
+export function ExerciseBrowser({
+  replacedExercise,
+  renderExercise,
+  onCreate,
+}: ExerciseBrowserProps): React.ReactNode {
+  const exercises = useExercises().exercises.filter(({ id }) => id !== replacedExercise?.id);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<ExerciseFilters>({});
+  const hasFilters = Object.values(filters).some(Boolean);
+
+  const items =
+    query.trim() === ''
+      ? buildListItems(filterExercises(exercises, filters), replacedExercise)
+      : filterExercises(searchExercises(exercises, query), filters);
+
+  const renderItem = ({ item }: { item: ExerciseListItem }): React.ReactElement =>
+    typeof item === 'string' ? (
+      <AppText role="heading" variant="heading" style={styles.sectionTitle}>
+        {item}
+      </AppText>
+    ) : (
+      renderExercise(item)
+    );
+
+  return (
+    <>
+      <Column gap="sm" style={styles.inset}>
+        <TextField
+          isLabelHidden
+          label="Search exercises"
+          placeholder="Search exercises"
+          icon="search"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={MAX_EXERCISE_NAME_LENGTH}
+          value={query}
+          onChangeText={setQuery}
+          trailing={
+            query !== '' && (
+              <IconButton
+                icon="close-circle"
+                label="Clear search"
+                color="secondaryText"
+                onPress={() => setQuery('')}
+              />
+            )
+          }
+        />
+        <Row isWrapping>
+          <FilterChip
+            title="Muscle"
+            labels={MUSCLE_LABELS}
+            value={filters.muscle}
+            onChange={(muscle) => setFilters({ ...filters, muscle })}
+          />
+          <FilterChip
+            title="Equipment"
+            labels={EQUIPMENT_LABELS}
+            value={filters.equipment}
+            onChange={(equipment) => setFilters({ ...filters, equipment })}
+          />
+          <FilterChip
+            title="Movement"
+            labels={MOVEMENT_PATTERN_LABELS}
+            value={filters.pattern}
+            onChange={(pattern) => setFilters({ ...filters, pattern })}
+          />
+        </Row>
+      </Column>
+      <FlashList
+        // New results start at the top.
+        key={JSON.stringify([query, filters])}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+        getItemType={(item) => typeof item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.inset}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title="No exercises found"
+            message={`Try ${hasFilters ? 'fewer filters' : 'another name'}, or add your own.`}
+          >
+            <Button label="Create exercise" onPress={() => onCreate(query.trim())} />
+            {hasFilters && (
+              <Button variant="text" label="Clear filters" onPress={() => setFilters({})} />
+            )}
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  sectionTitle: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,69 @@
+import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/Caption';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { Column } from '@Components/Layout';
+import { Touchable } from '@Components/Touchable';
+import { ACCENT_COLOR, SPACING } from '@Constants/Theme';
+import { type Exercise, MUSCLE_LABELS } from '@Domain/Workouts/exercise';
+import { joinDetails } from '@Utils/text';
+import { StyleSheet } from 'react-native';
+
+import { formatEquipment } from '../exerciseText';
+import { ExerciseThumbnail } from './ExerciseThumbnail';
+
+interface ExerciseRowProps {
+  exercise: Exercise;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+  /** A control of its own, outside the pressable area. */
+  trailing?: React.ReactNode;
+  onPress(): void;
+}
+
+export function ExerciseRow({
+  exercise,
+  isSelected,
+  trailing,
+  onPress,
+}: ExerciseRowProps): React.ReactNode {
+  const details = joinDetails(MUSCLE_LABELS[exercise.muscle], formatEquipment(exercise));
+
+  return (
+    <Card tint={isSelected ? ACCENT_COLOR : undefined} style={styles.card}>
+      <Touchable
+        role={isSelected === undefined ? 'button' : 'checkbox'}
+        aria-checked={isSelected}
+        aria-label={exercise.name}
+        accessibilityHint={details}
+        onPress={() => onPress()}
+        style={styles.content}
+      >
+        <ExerciseThumbnail exercise={exercise} />
+        <Column isFlexible>
+          <AppText variant="bodyStrong">{exercise.name}</AppText>
+          <Caption>{details}</Caption>
+        </Column>
+        {isSelected && <Icon name="checkmark-circle" size={24} color="accentText" />}
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+    marginBottom: SPACING.sm,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+  },
+});

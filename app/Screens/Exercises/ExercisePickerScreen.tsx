@@ -1,0 +1,82 @@
+import { Button } from '@Components/Button';
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { useServices } from '@Contexts/ServicesContext';
+import type { Exercise } from '@Domain/Workouts/exercise';
+import { useExercises } from '@Hooks/useExercises';
+import type { ScreenProps } from '@Types/routes';
+import { formatCount } from '@Utils/text';
+import { xor } from 'es-toolkit';
+import { useState } from 'react';
+
+import { ExerciseBrowser } from './Components/ExerciseBrowser';
+import { ExerciseRow } from './Components/ExerciseRow';
+import { emitPickedExercises } from './hooks/useExercisePicker';
+
+export function ExercisePickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'ExercisePicker'>): React.ReactNode {
+  const { requestId, replacedExerciseId } = route.params;
+  const { generateId } = useServices();
+  const { exercises, getExercise } = useExercises();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectedExercises = selectedIds.flatMap(
+    (id) => exercises.find((item) => item.id === id) ?? [],
+  );
+  const isSwap = replacedExerciseId !== undefined;
+
+  const submitExercises = (pickedExercises: Exercise[]): void => {
+    // A second tap can arrive while the screen is closing.
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    emitPickedExercises(requestId, pickedExercises);
+  };
+
+  const createExercise = (initialName?: string): void => {
+    const exerciseId = generateId();
+    // The id counts as selected once the editor has saved its exercise.
+    if (!isSwap) setSelectedIds([...selectedIds, exerciseId]);
+    navigation.navigate('ExerciseEditor', { exerciseId, initialName });
+  };
+
+  const renderExercise = (exercise: Exercise): React.ReactElement => (
+    <ExerciseRow
+      exercise={exercise}
+      isSelected={isSwap ? undefined : selectedIds.includes(exercise.id)}
+      onPress={() =>
+        isSwap ? submitExercises([exercise]) : setSelectedIds(xor(selectedIds, [exercise.id]))
+      }
+      trailing={
+        <IconButton
+          icon="information-circle-outline"
+          label={`About ${exercise.name}`}
+          color="secondaryText"
+          onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={isSwap ? 'Swap exercise' : 'Add exercises'}
+      isScrollable={false}
+      headerActions={<IconButton icon="add" label="New exercise" onPress={createExercise} />}
+      footer={
+        selectedExercises.length > 0 && (
+          <Button
+            label={`Add ${formatCount(selectedExercises.length, 'exercise')}`}
+            onPress={() => submitExercises(selectedExercises)}
+          />
+        )
+      }
+    >
+      <ExerciseBrowser
+        replacedExercise={isSwap ? getExercise(replacedExerciseId) : undefined}
+        renderExercise={renderExercise}
+        onCreate={createExercise}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import {
+  EQUIPMENT_LABELS,
+  type Exercise,
+  type Measure,
+  OWNED_EQUIPMENT_LABELS,
+} from '@Domain/Workouts/exercise';
+
+export const MEASURE_LABELS: Record<Measure, string> = { reps: 'Reps', seconds: 'Seconds' };
+
+/** Returns "Dumbbells", "Dumbbells, bench" or "Pull-up bar". */
+export function formatEquipment({ equipment, station }: Exercise): string {
+  if (station === undefined) return EQUIPMENT_LABELS[equipment];
+  if (equipment === 'bodyweight') return OWNED_EQUIPMENT_LABELS[station];
+  return `${EQUIPMENT_LABELS[equipment]}, ${OWNED_EQUIPMENT_LABELS[station].toLowerCase()}`;
+}

@@ -1,0 +1,39 @@
+import { createCustomExercise } from '@Domain/Workouts/Exercises/customExercise';
+import {
+  createCustomExerciseFormSchema,
+  type CustomExerciseFormSchema,
+} from '@Domain/Workouts/Exercises/customExerciseForm';
+import { useEditorScreen } from '@Hooks/useEditorScreen';
+import { useExercises } from '@Hooks/useExercises';
+import { useRecords } from '@Hooks/useRecords';
+import { useZodForm, type ZodForm } from '@Hooks/useZodForm';
+import { customExerciseCollection } from '@Services/Storage/collections/exerciseCollections';
+import { buildSaves } from '@Stores/recordChanges';
+import { omit } from 'es-toolkit';
+import { useState } from 'react';
+
+interface CustomExerciseFormState {
+  form: ZodForm<CustomExerciseFormSchema>;
+  isNew: boolean;
+  saveExercise(): void;
+}
+
+export function useCustomExerciseForm(
+  exerciseId: string,
+  initialName = '',
+): CustomExerciseFormState {
+  const storedExercise = useRecords(customExerciseCollection).getById(exerciseId);
+  const [isNew] = useState(!storedExercise);
+  const otherExercises = useExercises().exercises.filter(({ id }) => id !== exerciseId);
+
+  const form = useZodForm(
+    createCustomExerciseFormSchema(otherExercises.map(({ name }) => name)),
+    storedExercise ?? omit(createCustomExercise(exerciseId, initialName), ['muscle', 'equipment']),
+  );
+  const { commitAndClose } = useEditorScreen(form.formState.isDirty);
+  const saveExercise = form.handleSubmit((exercise) =>
+    commitAndClose(buildSaves(customExerciseCollection, [exercise]), 'Exercise saved'),
+  );
+
+  return { form, isNew, saveExercise };
+}
