@@ -1,5 +1,59 @@
+import { AddButton } from '@Components/AddButton';
+import { Button } from '@Components/Button';
+import { IconButton } from '@Components/IconButton';
+import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
+import { SessionCard } from '@Components/SessionCard';
+import { useToday } from '@Hooks/useDeviceState';
+import { useSessions } from '@Hooks/useSessions';
+import { useNavigation } from '@react-navigation/native';
+
+import { ConflictBanner } from './Components/ConflictBanner';
+import { UpcomingSessions } from './Components/UpcomingSessions';
+
+const HISTORY_SESSION_COUNT = 3;
 
 export function WorkoutsScreen(): React.ReactNode {
-  return <Screen title="Workouts" />;
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const sessions = useSessions();
+  const unfinishedSession = sessions.getUnfinished();
+  const finishedSessions = sessions.listLatestFinished(HISTORY_SESSION_COUNT);
+
+  return (
+    <Screen
+      title="Workouts"
+      headerActions={
+        <IconButton
+          icon="options-outline"
+          label="Workout profile"
+          onPress={() => navigate('WorkoutProfile')}
+        />
+      }
+      floatingAction={<AddButton date={today} />}
+    >
+      <ConflictBanner />
+      {unfinishedSession && <SessionCard session={unfinishedSession} />}
+      <UpcomingSessions />
+      <ListRow
+        icon="library-outline"
+        title="Exercises"
+        subtitle="Previews, cues and your own exercises"
+        onPress={() => navigate('Exercises')}
+      />
+      {finishedSessions.length > 0 && (
+        <Section
+          title="History"
+          accessory={
+            <Button variant="text" label="See all" onPress={() => navigate('WorkoutHistory')} />
+          }
+        >
+          {finishedSessions.map((session) => (
+            <SessionCard key={session.id} session={session} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
 }
