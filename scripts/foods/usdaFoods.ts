@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
+import { TextDecoder } from 'node:util';
 
 import { type BundledFood, MAX_GRAMS, type Serving } from '@Domain/Food/foodItem';
-import { chunk } from 'es-toolkit';
+import { chunk, mapValues, uniqBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-// Column indexes of FOOD_DES.txt and ABBREV.txt. Column 0 of both is the NDB number.
-const DESCRIPTION_COLUMN = 2;
+export type UsdaFood = BundledFood & { groupCode: string };
+
+// Column indexes of ABBREV.txt. Column 0 is the NDB number.
 const NUTRIENT_COLUMNS = { kcal: 3, protein: 4, fat: 5, carbs: 7 };
 const SERVING_COLUMNS = { start: 48, end: 52 };
 
@@ -15,33 +17,41 @@ function readUsdaFile(fileName: string): string[][] {
   return Papa.parse<string[]>(text, { delimiter: '^', quoteChar: '~', skipEmptyLines: true }).data;
 }
 
-function parseServings(columns: string[]): Serving[] {
-  return chunk(columns.slice(SERVING_COLUMNS.start, SERVING_COLUMNS.end), 2)
-    .map(([grams, label = '']) => ({
-      label: label.replace(/^\./, '0.').slice(0, 80),
-      grams: Number(grams),
-    }))
-    .filter(({ grams }) => grams > 0 && grams <= MAX_GRAMS);
+/** Adds leading zeros, and removes regulatory notes and stray commas. */
+export function formatServingLabel(label: string): string {
+  return label
+    .replace(/(?<![\w.])\.(?=\d)/g, '0.')
+    .replace(/\([^)]*NLEA[^)]*\)|, +1 NLEA serving|NLEA /g, '')
+    .replace(/,? (excluding|without|with) refuse/g, '')
+    .replace(/[, ]+\( */g, ' (')
+    .replace(/ +\)/g, ')')
+    .replace(/,[, ]+/g, ', ')
+    .replace(/[, ]+$/, '');
 }
 
-export function readUsdaFoods(): BundledFood[] {
-  const descriptions = new Map(
-    readUsdaFile('FOOD_DES.txt').map((columns) => [columns[0], columns[DESCRIPTION_COLUMN]]),
+function parseServings(columns: string[]): Serving[] {
+  const servings = chunk(columns.slice(SERVING_COLUMNS.start, SERVING_COLUMNS.end), 2)
+    .map(([grams, label = '']) => ({ label: formatServingLabel(label), grams: Number(grams) }))
+    .filter(({ grams }) => grams > 0 && grams <= MAX_GRAMS);
+  return uniqBy(servings, ({ label }) => label);
+}
+
+/** Returns every SR28 food by its NDB number. */
+export function readUsdaFoods(): Map<string, UsdaFood> {
+  const nutrientRows = new Map(readUsdaFile('ABBREV.txt').map((columns) => [columns[0], columns]));
+  return new Map(
+    readUsdaFile('FOOD_DES.txt').map(([ndbNumber = '', groupCode = '', sourceName = '']) => {
+      const columns = nutrientRows.get(ndbNumber);
+      if (!columns) throw new Error(`ABBREV.txt has no row for ndbNumber ${ndbNumber}`);
+      const food = {
+        id: `usda:${ndbNumber}`,
+        name: sourceName,
+        sourceName,
+        groupCode,
+        per100g: mapValues(NUTRIENT_COLUMNS, (column) => Number(columns[column])),
+        servings: parseServings(columns),
+      };
+      return [ndbNumber, food];
+    }),
   );
-  return readUsdaFile('ABBREV.txt').map((columns) => {
-    const sourceName = descriptions.get(columns[0]);
-    if (!sourceName) throw new Error(`FOOD_DES.txt has no NDB number ${columns[0]}`);
-    return {
-      id: `usda:${columns[0]}`,
-      name: sourceName,
-      sourceName,
-      per100g: {
-        kcal: Number(columns[NUTRIENT_COLUMNS.kcal]),
-        protein: Number(columns[NUTRIENT_COLUMNS.protein]),
-        carbs: Number(columns[NUTRIENT_COLUMNS.carbs]),
-        fat: Number(columns[NUTRIENT_COLUMNS.fat]),
-      },
-      servings: parseServings(columns),
-    };
-  });
 }

@@ -21,8 +21,8 @@ export const loadFoodRows = (): FoodRow[] => require('@Assets/Data/foods.json');
 export const loadSynonyms = (): Synonym[] => require('@Assets/Data/foodSynonyms.json');
 
 export const loadFoodIndex = once((): WordIndex => {
-  const storedIndex = require('@Assets/Data/foodIndex.json');
-  return { ...storedIndex, postings: new Map(storedIndex.postings) };
+  const [itemIndexes, boosts, keywords, ...postings] = require('@Assets/Data/foodIndex.json');
+  return { itemIndexes, boosts, keywords: new Map(keywords), postings: new Map(postings) };
 });
 
 export function toBundledFood(row: FoodRow): BundledFood {

@@ -6,6 +6,7 @@ import { isStopWord, listInflections, splitWords } from './words';
 export type Synonym = [words: string[], alternativeWords: string[]];
 
 const TOTAL_WEIGHT = 100;
+const NOTE_WEIGHT = 1;
 
 // USDA descriptions run from general to specific: "Rice, brown, long-grain, cooked".
 const SEGMENT_WEIGHTS = [1, 0.8, 0.4];
@@ -45,8 +46,8 @@ export function calculateWordWeights(
     addWords(segment, weight ?? DETAIL_WEIGHT);
   });
   const scale = TOTAL_WEIGHT / Math.max(1, sum([...weights.values()]));
-  name.match(PARENTHESES)?.forEach((note) => addWords(note, DETAIL_WEIGHT));
   weights.forEach((weight, word) => weights.set(word, weight * scale));
+  name.match(PARENTHESES)?.forEach((note) => addWords(note, NOTE_WEIGHT));
   addSynonyms(weights, synonyms);
   return weights;
 }

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+
+import type { Serving } from '@Domain/Food/foodItem';
+import Papa from 'papaparse';
+import { z } from 'zod';
+
+const listSchema = z.string().transform((text) => text.split('|').filter(Boolean));
+
+/** Parses `label=grams|label=grams`. */
+const weightListSchema = listSchema.transform((entries): Serving[] =>
+  entries.map((entry) => {
+    const [label = '', grams] = entry.split('=');
+    return { label, grams: Number(grams) };
+  }),
+);
+
+function readTable<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
+  const text = readFileSync(`scripts/foods/${fileName}`, 'utf8');
+  return z.array(rowSchema).parse(Papa.parse(text, { header: true, skipEmptyLines: true }).data);
+}
+
+export const stapleRows = readTable(
+  'staples.csv',
+  z.strictObject({
+    ndbNumber: z.string(),
+    name: z.string(),
+    servings: weightListSchema,
+    aliases: listSchema,
+  }),
+);
+
+export const dishRows = readTable(
+  'dishes.csv',
+  z.strictObject({
+    key: z.string(),
+    name: z.string(),
+    servingLabel: z.string(),
+    ingredients: weightListSchema,
+    aliases: listSchema,
+  }),
+);
+
+export const synonymRows = readTable(
+  'synonyms.csv',
+  z.strictObject({ phrase: z.string(), alternatives: listSchema }),
+);
