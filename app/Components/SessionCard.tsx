@@ -16,7 +16,7 @@ import type { PropsWithChildren } from 'react';
 import { Button } from './Button';
 import { ItemCard } from './ItemCard';
 
-const STATUS_ICONS: Record<SessionStatus, IconName> = {
+export const SESSION_STATUS_ICONS: Record<SessionStatus, IconName> = {
   planned: 'barbell',
   inProgress: 'play',
   done: 'checkmark',
@@ -53,7 +53,7 @@ export function SessionCard({
   return (
     <ItemCard
       color={CATEGORY_COLORS.workout}
-      icon={STATUS_ICONS[status]}
+      icon={SESSION_STATUS_ICONS[status]}
       title={title}
       subtitle={joinDetails(SESSION_STATUS_LABELS[status], describeContents(session))}
       footerText={joinDetails(

@@ -30,6 +30,20 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
   };
 }
 
+/** A finished session of completed bench press sets. */
+export function buildFinishedSession(
+  sets: Partial<SessionSet>[],
+  overrides: Partial<Session> = {},
+): Session {
+  const doneSets = sets.map((set) => buildSet({ done: true, ...set }));
+  return buildSession({
+    status: 'done',
+    scheduledAt: '2027-02-22T18:00',
+    exercises: [buildSessionExercise({ sets: doneSets })],
+    ...overrides,
+  });
+}
+
 /** Reads from storage, bypassing the running app's caches. */
 export function readStoredSessions(services: TestServices) {
   const stores = new RecordStores(services);

@@ -32,8 +32,23 @@ export function collectResults(
   return history;
 }
 
-export function listLastSets(history: ExerciseHistory, exerciseId: string): SessionSet[] {
-  return history.get(exerciseId)?.[0]?.sets ?? [];
+export function isBeforeSession(
+  { sessionId, performedAt }: ExerciseResult,
+  session: Session,
+): boolean {
+  return sessionId !== session.id && performedAt <= session.scheduledAt;
+}
+
+/** Returns the sets of the latest result, or of the latest one before `laterSession`. */
+export function listLastSets(
+  history: ExerciseHistory,
+  exerciseId: string,
+  laterSession?: Session,
+): SessionSet[] {
+  const results = history.get(exerciseId) ?? [];
+  return (
+    results.find((result) => !laterSession || isBeforeSession(result, laterSession))?.sets ?? []
+  );
 }
 
 /** Gives each set without a weight the weight of the same set last time. */

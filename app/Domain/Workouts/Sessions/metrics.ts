@@ -1,8 +1,15 @@
+import { getDatePart } from '@Utils/clockTimes';
+import type { IsoDate } from '@Utils/dates';
 import { sumBy } from 'es-toolkit';
 
 import type { Exercise, Measure } from '../exercise';
 import type { Session, SessionSet } from '../session';
-import { collectResults, type ExerciseHistory, type ExerciseResult } from './exerciseHistory';
+import {
+  collectResults,
+  type ExerciseHistory,
+  type ExerciseResult,
+  isBeforeSession,
+} from './exerciseHistory';
 
 export type Metric = 'weight' | 'oneRepMax' | 'volume' | Measure;
 
@@ -27,7 +34,8 @@ const RECORD_TOLERANCE = 1e-6;
 
 type GetExercise = (exerciseId: string) => Pick<Exercise, 'measure'>;
 
-export interface MetricPoint extends ExerciseResult {
+export interface MetricPoint {
+  date: IsoDate;
   value: number;
 }
 
@@ -35,7 +43,6 @@ export interface PersonalRecord {
   exerciseId: string;
   metric: Metric;
   value: number;
-  previousValue: number;
 }
 
 function getLiftedKg({ reps, weightKg }: SessionSet): number {
@@ -62,14 +69,18 @@ export function calculateMetric(metric: Metric, sets: readonly SessionSet[]): nu
   }
 }
 
-/** Omits the results to which `metric` does not apply. */
+/** Returns points earliest first, and omits the results to which `metric` does not apply. */
 export function listMetricPoints(
   results: readonly ExerciseResult[],
   metric: Metric,
 ): MetricPoint[] {
   return results
-    .map((result) => ({ ...result, value: calculateMetric(metric, result.sets) }))
-    .filter(({ value }) => value > 0);
+    .map(({ performedAt, sets }) => ({
+      date: getDatePart(performedAt),
+      value: calculateMetric(metric, sets),
+    }))
+    .filter(({ value }) => value > 0)
+    .reverse();
 }
 
 /** Returns weight times reps over the completed sets, in kilograms. Timed sets have no volume. */
@@ -88,9 +99,8 @@ export function listPersonalRecords(
 ): PersonalRecord[] {
   return [...collectResults([session])].flatMap(([exerciseId, results]) => {
     const sets = results.flatMap((result) => result.sets);
-    const earlierResults = (history.get(exerciseId) ?? []).filter(
-      ({ sessionId, performedAt }) =>
-        sessionId !== session.id && performedAt <= session.scheduledAt,
+    const earlierResults = (history.get(exerciseId) ?? []).filter((result) =>
+      isBeforeSession(result, session),
     );
     return METRICS_BY_MEASURE[getExercise(exerciseId).measure].flatMap((metric) => {
       const value = calculateMetric(metric, sets);
@@ -98,7 +108,7 @@ export function listPersonalRecords(
         ...earlierResults.map((result) => calculateMetric(metric, result.sets)),
       );
       const isRecord = previousValue > 0 && value > previousValue + RECORD_TOLERANCE;
-      return isRecord ? { exerciseId, metric, value, previousValue } : [];
+      return isRecord ? { exerciseId, metric, value } : [];
     });
   });
 }

@@ -1,13 +1,24 @@
+import {
+  fromClockMinutes,
+  getDatePart,
+  type LocalDateTime,
+  toClockMinutes,
+} from '@Utils/clockTimes';
+import type { IsoDate } from '@Utils/dates';
 import { createNumberField, toNumberInput } from '@Utils/numberInput';
 import { z } from 'zod';
 
 import { localDateTimeSchema } from '../../fieldSchemas';
 import {
+  DEFAULT_SESSION_MINUTES,
   DEFAULT_SESSION_TITLE,
   MAX_SESSION_MINUTES,
   MAX_SESSION_TITLE_LENGTH,
   type Session,
 } from '../session';
+
+const DEFAULT_START_TIME = '18:00';
+const START_STEP_MINUTES = 15;
 
 export const sessionFormSchema = z.object({
   title: z
@@ -23,6 +34,25 @@ export const sessionFormSchema = z.object({
     message: `Enter a length from 1 to ${MAX_SESSION_MINUTES} minutes.`,
   }),
 });
+
+function getDefaultStart(date: IsoDate, now: LocalDateTime): LocalDateTime {
+  if (date !== getDatePart(now)) return `${date}T${DEFAULT_START_TIME}`;
+  const stepCount = Math.ceil(toClockMinutes(now) / START_STEP_MINUTES);
+  const nextStartAt = fromClockMinutes(stepCount * START_STEP_MINUTES);
+  return getDatePart(nextStartAt) === date ? nextStartAt : now;
+}
+
+/** Returns the editor's initial session for `date`, which is `done` if `date` has passed. */
+export function createBlankSession(id: string, date: IsoDate, now: LocalDateTime): Session {
+  return {
+    id,
+    title: '',
+    scheduledAt: getDefaultStart(date, now),
+    durationMinutes: DEFAULT_SESSION_MINUTES,
+    status: date < getDatePart(now) ? 'done' : 'planned',
+    exercises: [],
+  };
+}
 
 export function toSessionFormValues(session: Session): z.input<typeof sessionFormSchema> {
   const { title, scheduledAt, durationMinutes } = session;

@@ -1,0 +1,74 @@
+import {
+  buildFinishedSession,
+  buildSessionExercise,
+  buildSet,
+} from '@Tests/support/sessionFactories';
+
+import {
+  addSet,
+  createSessionExercise,
+  listLinkedSetIndexes,
+  moveExercise,
+  swapExercise,
+} from './exerciseEdits';
+import { collectResults } from './exerciseHistory';
+
+const BENCH_PRESS = { id: 'barbell-bench-press', measure: 'reps' } as const;
+const PLANK = { id: 'plank', measure: 'seconds' } as const;
+
+test("a new exercise starts with last time's sets, incomplete", () => {
+  const history = collectResults([buildFinishedSession([{ reps: 5, weightKg: '80' }])]);
+
+  expect(createSessionExercise(BENCH_PRESS, history).sets).toEqual([
+    { reps: 5, weightKg: '80', done: false },
+  ]);
+});
+
+test('a timed exercise without history starts with three sets of 30 seconds', () => {
+  expect(createSessionExercise(PLANK, new Map()).sets.map((set) => set.reps)).toEqual([30, 30, 30]);
+});
+
+test('a swap keeps the set count and rest, but not the weight or rep range', () => {
+  const entry = buildSessionExercise({
+    sets: [buildSet({ weightKg: '80' })],
+    repRange: { min: 8, max: 12 },
+    restSeconds: 120,
+  });
+
+  expect(swapExercise(entry, PLANK, new Map())).toEqual([
+    { exerciseId: 'plank', sets: [{ reps: 30, done: false }], restSeconds: 120 },
+  ]);
+});
+
+test('a swap leaves completed sets with the original exercise', () => {
+  const entry = buildSessionExercise({ sets: [buildSet({ done: true }), buildSet()] });
+
+  expect(swapExercise(entry, PLANK, new Map())).toMatchObject([
+    { exerciseId: 'barbell-bench-press', sets: [{ done: true }] },
+    { exerciseId: 'plank', sets: [{ done: false }] },
+  ]);
+});
+
+test('an added set copies the last one', () => {
+  const entry = buildSessionExercise({ sets: [buildSet({ weightKg: '60', done: true })] });
+
+  expect(addSet(entry, false).sets[1]).toEqual({ reps: 8, weightKg: '60', done: false });
+});
+
+test('moves an exercise to the target index', () => {
+  const entries = ['a', 'b', 'c'].map((exerciseId) => buildSessionExercise({ exerciseId }));
+
+  expect(moveExercise(entries, 0, 1).map((entry) => entry.exerciseId)).toEqual(['b', 'a', 'c']);
+});
+
+test('links the later sets that have the same value', () => {
+  const sets = ['60', '60', '60', '40'].map((weightKg) => buildSet({ weightKg }));
+
+  expect(listLinkedSetIndexes(buildSessionExercise({ sets }), 1, 'weightKg')).toEqual([1, 2]);
+});
+
+test('a completed set links no other set', () => {
+  const entry = buildSessionExercise({ sets: [buildSet({ done: true }), buildSet()] });
+
+  expect(listLinkedSetIndexes(entry, 0, 'reps')).toEqual([0]);
+});

@@ -1,0 +1,67 @@
+import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/Caption';
+import { Card } from '@Components/Card';
+import { IconTile } from '@Components/IconTile';
+import { Column, Row } from '@Components/Layout';
+import { SESSION_STATUS_ICONS } from '@Components/SessionCard';
+import { CATEGORY_COLORS } from '@Constants/ItemColors';
+import {
+  countDoneSets,
+  listSets,
+  type Session,
+  SESSION_STATUS_LABELS,
+} from '@Domain/Workouts/session';
+import { calculateSessionVolume } from '@Domain/Workouts/Sessions/metrics';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { useExercises } from '@Hooks/useExercises';
+import { getDatePart, getTimePart } from '@Utils/clockTimes';
+import { formatDuration, joinDetails } from '@Utils/text';
+import { StyleSheet } from 'react-native';
+
+import { useSetFormatters } from '../hooks/useSetFormatters';
+
+export function SessionOverview({ session }: { session: Session }): React.ReactNode {
+  const { formatDate, formatTime } = useFormatters();
+  const { formatMetric } = useSetFormatters();
+  const { status, scheduledAt, durationMinutes, exercises } = session;
+  const volume = calculateSessionVolume(session, useExercises().getExercise);
+  const totals = [
+    { label: 'Length', value: formatDuration(durationMinutes) },
+    { label: 'Sets', value: status === 'done' ? countDoneSets(session) : listSets(session).length },
+    volume > 0
+      ? { label: 'Volume', value: formatMetric('volume', volume) }
+      : { label: 'Exercises', value: exercises.length },
+  ];
+
+  return (
+    <Card tint={CATEGORY_COLORS.workout}>
+      <Column gap="md">
+        <Row gap="md">
+          <IconTile icon={SESSION_STATUS_ICONS[status]} color={CATEGORY_COLORS.workout} />
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{formatDate(getDatePart(scheduledAt), 'long')}</AppText>
+            <Caption>
+              {joinDetails(SESSION_STATUS_LABELS[status], formatTime(getTimePart(scheduledAt)))}
+            </Caption>
+          </Column>
+        </Row>
+        <Row isWrapping gap="md">
+          {totals.map(({ label, value }) => (
+            <Column
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${value}`}
+              style={styles.total}
+            >
+              <AppText variant="heading">{value}</AppText>
+              <Caption>{label}</Caption>
+            </Column>
+          ))}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });

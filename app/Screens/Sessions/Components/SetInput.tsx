@@ -1,0 +1,40 @@
+import { FONTS, GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, TEXT_STYLES } from '@Constants/Theme';
+import { createThemedStyles, useColors } from '@Hooks/useTheme';
+import { TextInput, type TextInputProps } from 'react-native';
+
+interface SetInputProps extends TextInputProps {
+  isInvalid: boolean;
+}
+
+export function SetInput({ isInvalid, style, ...inputProps }: SetInputProps): React.ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <TextInput
+      selectTextOnFocus
+      placeholder="0"
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.accentText}
+      returnKeyType="done"
+      maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+      {...inputProps}
+      style={[styles.input, isInvalid && styles.invalid, style]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    borderRadius: RADIUS.medium,
+    borderWidth: 1.5,
+    borderColor: colors.background,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontFamily: FONTS.medium,
+    fontSize: TEXT_STYLES.body.fontSize,
+    textAlign: 'center',
+  },
+  invalid: { borderColor: colors.dangerText },
+}));

@@ -1,0 +1,83 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { Column } from '@Components/Layout';
+import { ListRow } from '@Components/ListRow';
+import { LoadingState } from '@Components/LoadingState';
+import { Screen } from '@Components/Screen';
+import { SPACING } from '@Constants/Theme';
+import { useFormatters, useToday } from '@Hooks/useDeviceState';
+import { useExercises } from '@Hooks/useExercises';
+import { FlashList } from '@shopify/flash-list';
+import type { ScreenProps } from '@Types/routes';
+import { getDatePart } from '@Utils/clockTimes';
+import { StyleSheet } from 'react-native';
+
+import { ProgressChart } from './Components/ProgressChart';
+import { useExerciseHistory } from './hooks/useExerciseHistory';
+import { useSetFormatters } from './hooks/useSetFormatters';
+
+export function ExerciseProgressScreen({
+  navigation,
+  route,
+}: ScreenProps<'ExerciseProgress'>): React.ReactNode {
+  const today = useToday();
+  const { formatDate } = useFormatters();
+  const { formatSets } = useSetFormatters();
+  const exercise = useExercises().getExercise(route.params.exerciseId);
+  const { history, isComplete } = useExerciseHistory();
+  const results = history.get(exercise.id);
+
+  if (!results) {
+    return (
+      <Screen title={exercise.name}>
+        {isComplete ? (
+          <EmptyState
+            icon="trending-up-outline"
+            title="No sets yet"
+            message="Finish a workout with this exercise to start its chart."
+          >
+            <Button
+              label="New workout"
+              onPress={() => navigation.navigate('SessionEditor', { date: today })}
+            />
+          </EmptyState>
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={exercise.name} isScrollable={false}>
+      <FlashList
+        data={results}
+        keyExtractor={(result) => result.sessionId}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Column gap="lg">
+            <ProgressChart results={results} measure={exercise.measure} isComplete={isComplete} />
+            <AppText role="heading" variant="heading">
+              Workouts
+            </AppText>
+          </Column>
+        }
+        renderItem={({ item: { sessionId, performedAt, sets } }) => (
+          <Column style={styles.item}>
+            <ListRow
+              title={formatDate(getDatePart(performedAt), 'withYear')}
+              subtitle={formatSets(sets, exercise)}
+              onPress={() => navigation.navigate('Session', { sessionId })}
+            />
+          </Column>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  item: { paddingTop: SPACING.sm },
+});

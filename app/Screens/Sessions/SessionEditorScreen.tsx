@@ -1,0 +1,92 @@
+import { Button } from '@Components/Button';
+import { FieldRow } from '@Components/Fields/FieldRow';
+import { FormNumberField, FormTextField } from '@Components/Fields/FormFields';
+import { Screen } from '@Components/Screen';
+import { SwitchRow } from '@Components/SwitchRow';
+import { useServices } from '@Contexts/ServicesContext';
+import { DEFAULT_SESSION_TITLE, hasStarted } from '@Domain/Workouts/session';
+import { createBlankSession } from '@Domain/Workouts/Sessions/sessionForm';
+import { useNow } from '@Hooks/useDeviceState';
+import { useSessions } from '@Hooks/useSessions';
+import type { ScreenProps } from '@Types/routes';
+import { getDatePart } from '@Utils/clockTimes';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { ExerciseList } from './Components/ExerciseList';
+import { SlotWarning } from './Components/SlotWarning';
+import { StartAtField } from './Components/StartAtField';
+import { useExerciseHistory } from './hooks/useExerciseHistory';
+import { useSessionForm } from './hooks/useSessionForm';
+
+export function SessionEditorScreen({
+  route: { params },
+}: ScreenProps<'SessionEditor'>): React.ReactNode {
+  const { generateId } = useServices();
+  const now = useNow();
+  const today = getDatePart(now);
+  const sessions = useSessions();
+  const { history } = useExerciseHistory();
+  const [editedSession] = useState(() =>
+    'sessionId' in params ? sessions.getById(params.sessionId) : undefined,
+  );
+  const date = 'date' in params ? params.date : today;
+  const [initialSession] = useState(
+    () => editedSession ?? createBlankSession(generateId(), date, now),
+  );
+  const { form, draft, setErrors, setExercises, changeIsDone, saveSession, saveAndStart } =
+    useSessionForm(initialSession, !editedSession);
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'scheduledAt' });
+  const isPlanned = draft.status === 'planned';
+  const canStart = !editedSession && isPlanned && getDatePart(draft.scheduledAt) === today;
+
+  return (
+    <Screen
+      title={editedSession ? 'Edit workout' : 'New workout'}
+      footer={
+        <FieldRow>
+          {canStart && <Button variant="secondary" label="Start now" onPress={saveAndStart} />}
+          <Button label="Save workout" onPress={saveSession} />
+        </FieldRow>
+      }
+    >
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="title"
+          label="Name"
+          placeholder={DEFAULT_SESSION_TITLE}
+        />
+        <FormNumberField
+          control={control}
+          name="durationMinutes"
+          label="Length"
+          suffix="min"
+          inputMode="numeric"
+        />
+      </FieldRow>
+      <StartAtField
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+      {isPlanned && <SlotWarning session={draft} onMove={field.onChange} />}
+      {!hasStarted(initialSession) && (draft.status === 'done' || draft.scheduledAt < now) && (
+        <SwitchRow
+          title="Already done"
+          subtitle="Saves it to your history"
+          value={draft.status === 'done'}
+          onChange={changeIsDone}
+        />
+      )}
+      <ExerciseList
+        session={draft}
+        history={history}
+        setErrors={setErrors}
+        onChange={setExercises}
+        onCompleteSet={(exercises) => setExercises(exercises)}
+      />
+    </Screen>
+  );
+}
