@@ -1,5 +1,6 @@
 import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { FlashMessageHost } from '@Components/FlashMessageHost';
+import { AccountProvider } from '@Contexts/AccountProvider';
 import { DeviceStateProvider } from '@Contexts/DeviceStateProvider';
 import { ServicesContext } from '@Contexts/ServicesContext';
 import { StoresProvider } from '@Contexts/StoresProvider';
@@ -40,9 +41,11 @@ export function App({
               <StoresProvider>
                 <DeviceStateProvider>
                   <ThemeProvider>
-                    <RootNavigator />
-                    <FlashMessageHost />
-                    {children}
+                    <AccountProvider>
+                      <RootNavigator />
+                      <FlashMessageHost />
+                      {children}
+                    </AccountProvider>
                   </ThemeProvider>
                 </DeviceStateProvider>
               </StoresProvider>

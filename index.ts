@@ -1,9 +1,10 @@
+import { createReleaseApiConfig } from '@Services/Api/ApiConfig';
 import { createNativeServices } from '@Services/createNativeServices';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
 
-const services = createNativeServices();
+const services = createNativeServices(createReleaseApiConfig(process.env.EXPO_PUBLIC_API_URL));
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8090);
-const API_PORT = APP_PORT + 1;
+import { API_PORT, API_URL, APP_PORT } from './tests/e2e/support/servers';
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -11,7 +10,6 @@ export default defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  metadata: { apiUrl: `http://127.0.0.1:${API_PORT}` },
   use: {
     baseURL: `http://127.0.0.1:${APP_PORT}`,
     viewport: { width: 390, height: 844 },
@@ -29,7 +27,7 @@ export default defineConfig({
     },
     {
       command: `poetry -C server run python -m dev.serve_temporary ${API_PORT}`,
-      url: `http://127.0.0.1:${API_PORT}/health`,
+      url: `${API_URL}/health`,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     },
   ],

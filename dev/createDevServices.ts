@@ -1,21 +1,30 @@
+import type { ApiConfig } from '@Services/Api/ApiConfig';
 import type { AppServices } from '@Services/AppServices';
 import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/createBrowserServices';
+import { FakeBillingService } from './fakes/FakeBillingService';
 import { FakePushService } from './fakes/FakePushService';
+import { getDevApiUrl } from './getDevApiUrl';
 
 export interface DevServices extends AppServices {
   push: FakePushService;
 }
 
-function createPhoneServices(): AppServices {
+function createPhoneServices(api: ApiConfig): AppServices {
   // Several native libraries throw when a browser imports them.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const native: typeof import('@Services/createNativeServices') = require('@Services/createNativeServices');
-  return native.createNativeServices();
+  return native.createNativeServices(api);
 }
 
 export function createDevServices(): DevServices {
-  const platformServices = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
-  return { ...platformServices, push: new FakePushService() };
+  const api = { baseUrl: getDevApiUrl() };
+  const platformServices =
+    Platform.OS === 'web' ? createBrowserServices(api) : createPhoneServices(api);
+  return {
+    ...platformServices,
+    push: new FakePushService(),
+    createBillingService: (client) => new FakeBillingService(client),
+  };
 }

@@ -1,1 +1,19 @@
-export const accountScreens = <></>;
+import { AboutScreen } from '@Screens/About/AboutScreen';
+import { AccountScreen } from '@Screens/Account/AccountScreen';
+import { DisplayNameScreen } from '@Screens/Account/DisplayNameScreen';
+import { PrivacyScreen } from '@Screens/Privacy/PrivacyScreen';
+import { SignInScreen } from '@Screens/SignIn/SignInScreen';
+import { SubscriptionScreen } from '@Screens/Subscription/SubscriptionScreen';
+
+import { Stack } from './Stack';
+
+export const accountScreens = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+    <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+  </>
+);

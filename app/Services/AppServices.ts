@@ -1,28 +1,39 @@
+import type { Client } from '@Generated/client';
+
+import type { ApiConfig } from './Api/ApiConfig';
+import type { BillingService } from './Billing/BillingService';
 import type { ClockService } from './Clock/ClockService';
 import type { DialogService } from './Dialogs/DialogService';
 import type { ExportService } from './Export/ExportService';
 import type { HapticService } from './Haptics/HapticService';
 import type { LocaleService } from './Locale/LocaleService';
+import type { NetworkService } from './Network/NetworkService';
 import type { PickerService } from './Pickers/PickerService';
 import type { PushService } from './Push/PushService';
 import type { QuickActionService } from './QuickActions/QuickActionService';
+import type { SecureStorageService } from './SecureStorage/SecureStorageService';
 import type { SoundService } from './Sound/SoundService';
 import type { StorageService } from './Storage/StorageService';
 import type { SystemUiService } from './SystemUi/SystemUiService';
 
 /** Everything that the app needs from its environment. An entry point hands it to `App`. */
 export interface AppServices {
+  api: ApiConfig;
   clock: ClockService;
   dialogs: DialogService;
   export: ExportService;
   haptics: HapticService;
   locale: LocaleService;
+  network: NetworkService;
   pickers: PickerService;
   push: PushService;
   quickActions: QuickActionService;
+  secureStorage: SecureStorageService;
   sound: SoundService;
   storage: StorageService;
   systemUi: SystemUiService;
+  /** `client` is the API client of the account to bill. */
+  createBillingService(client: Client): BillingService;
   /** Returns a random UUID. */
   generateId(): string;
 }

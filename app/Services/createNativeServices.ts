@@ -1,30 +1,38 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
+import type { ApiConfig } from './Api/ApiConfig';
 import type { AppServices } from './AppServices';
+import { ServerBillingService } from './Billing/ServerBillingService';
 import { alertDialogService } from './Dialogs/alertDialogService';
 import { nativeExportService } from './Export/nativeExportService';
 import { expoLocaleService } from './Locale/expoLocaleService';
+import { createNetInfoNetworkService } from './Network/netInfoNetworkService';
 import { nativePickerService } from './Pickers/nativePickerService';
 import { createLocalPushService } from './Push/localPushService';
 import { createExpoQuickActionService } from './QuickActions/expoQuickActionService';
+import { expoSecureStorageService } from './SecureStorage/expoSecureStorageService';
 import { expoSoundService } from './Sound/expoSoundService';
 import { mmkvStorageService } from './Storage/mmkvStorageService';
 import { nativeSystemUiService } from './SystemUi/nativeSystemUiService';
 
-export function createNativeServices(): AppServices {
+export function createNativeServices(api: ApiConfig): AppServices {
   return {
+    api,
     clock: { getTime: Date.now },
     dialogs: alertDialogService,
     export: nativeExportService,
     haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
     locale: expoLocaleService,
+    network: createNetInfoNetworkService(),
     pickers: nativePickerService,
     push: createLocalPushService(),
     quickActions: createExpoQuickActionService(),
+    secureStorage: expoSecureStorageService,
     sound: expoSoundService,
     storage: mmkvStorageService,
     systemUi: nativeSystemUiService,
+    createBillingService: (client) => new ServerBillingService(client),
     generateId: randomUUID,
   };
 }

@@ -95,6 +95,26 @@ export class RecordStores {
     this.activeOwnerStore.setState({ ...storages });
   }
 
+  hasRecords(ownerId: string): boolean {
+    return this.getOwnerStorages(ownerId).account.hasRecords();
+  }
+
+  /** Copies everything before it erases anything, so a crash or a failed write loses no record. */
+  moveRecords(sourceOwnerId: string, targetOwnerId: string): void {
+    if (sourceOwnerId === targetOwnerId) return;
+    const source = this.getOwnerStorages(sourceOwnerId);
+    const target = this.getOwnerStorages(targetOwnerId);
+    try {
+      target.account.importRecords(source.account);
+      target.deviceAccount.importRecords(source.deviceAccount);
+      source.account.eraseRecords();
+      source.deviceAccount.eraseRecords();
+    } finally {
+      // The tables were replaced, so subscribers must obtain them again.
+      this.activeOwnerStore.setState((storages) => ({ ...storages }));
+    }
+  }
+
   private getCurrentRecord({ collection, id }: RecordChange): StoredRecord | null {
     return this.getTable(collection).getEntry(id)?.record ?? null;
   }

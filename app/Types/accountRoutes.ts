@@ -1,1 +1,8 @@
-export type AccountRouteParams = { SignIn: undefined; Subscription: undefined };
+export type AccountRouteParams = {
+  SignIn: undefined;
+  Account: undefined;
+  DisplayName: undefined;
+  Subscription: undefined;
+  Privacy: undefined;
+  About: undefined;
+};

@@ -1,3 +1,4 @@
+import type { SecureStorageService } from '@Services/SecureStorage/SecureStorageService';
 import type { KeyValueStorage, StorageService } from '@Services/Storage/StorageService';
 
 function openLocalStorage(prefix: string): KeyValueStorage {
@@ -15,4 +16,10 @@ function openLocalStorage(prefix: string): KeyValueStorage {
 export const browserStorageService: StorageService = {
   openDeviceStorage: () => openLocalStorage('device:'),
   openAccountStorage: (ownerId) => openLocalStorage(`account-${ownerId}:`),
+};
+
+export const browserSecureStorageService: SecureStorageService = {
+  getItem: async (key) => localStorage.getItem(`secure:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
+  deleteItem: async (key) => localStorage.removeItem(`secure:${key}`),
 };

@@ -2,14 +2,18 @@ import { Button } from '@Components/Button';
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
 import { RADIUS, SPACING } from '@Constants/Theme';
+import { useBilling } from '@Contexts/AccountProvider';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useLocale, useToday } from '@Hooks/useDeviceState';
+import { useEntitlement } from '@Hooks/useEntitlement';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { useState } from 'react';
 import { Modal, Pressable, ScrollView } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
+import { FakeBillingService } from '../fakes/FakeBillingService';
 import { buildSampleData } from '../sampleData/buildSampleData';
+import { BillingSection } from './BillingSection';
 
 const SAMPLE_HISTORY_DAYS = 90;
 
@@ -17,6 +21,8 @@ const SAMPLE_HISTORY_DAYS = 90;
 export function DevMenu({ services }: { services: DevServices }): React.ReactNode {
   const styles = useStyles();
   const commitChanges = useCommitChanges();
+  const billing = useBilling();
+  const { isSignedIn } = useEntitlement();
   const today = useToday();
   const { timeZone } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
@@ -54,6 +60,9 @@ export function DevMenu({ services }: { services: DevServices }): React.ReactNod
             onPress={tapNextReminder}
           />
         </Section>
+        {isSignedIn && billing instanceof FakeBillingService && (
+          <BillingSection billing={billing} />
+        )}
         <Button label="Close dev menu" onPress={closeMenu} />
       </ScrollView>
     </Modal>

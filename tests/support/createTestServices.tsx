@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { FakePushService } from '@Dev/fakes/FakePushService';
+import type { Client } from '@Generated/client';
 import type { AppServices } from '@Services/AppServices';
+import { ServerBillingService } from '@Services/Billing/ServerBillingService';
 import type { PdfDocument, TextFile } from '@Services/Export/ExportService';
 import type { DeviceLocale } from '@Services/Locale/LocaleService';
 import type { PickerProps } from '@Services/Pickers/PickerService';
 import { TextInput } from 'react-native';
 
+import { FakeAccountServer } from './FakeAccountServer';
+import { FakeApi } from './FakeApi';
 import { FakeClock } from './FakeClock';
 import { FakeDialogService } from './FakeDialogService';
+import { FakeNetworkService } from './FakeNetworkService';
+import { MemorySecureStorageService } from './MemorySecureStorageService';
 import { MemoryStorageService } from './MemoryStorageService';
 
 export const TEST_LOCALE: DeviceLocale = {
@@ -26,8 +32,12 @@ function FakePicker({ label, value, onChange }: PickerProps) {
 }
 
 export function createTestServices(locale: Partial<DeviceLocale> = {}) {
-  return {
-    clock: new FakeClock(),
+  const clock = new FakeClock();
+  const network = new FakeNetworkService();
+  const api = new FakeApi(network);
+  const services = {
+    api,
+    clock,
     dialogs: new FakeDialogService(),
     export: {
       sharePdf: jest.fn(async (_document: PdfDocument) => {}),
@@ -36,14 +46,18 @@ export function createTestServices(locale: Partial<DeviceLocale> = {}) {
     },
     haptics: { playLightImpact: jest.fn() },
     locale: { getLocale: () => ({ ...TEST_LOCALE, ...locale }) },
+    network,
     pickers: { presentation: 'dialog', Picker: FakePicker },
     push: new FakePushService(),
     quickActions: { onAddShift: jest.fn((_listener: () => void) => () => {}) },
+    secureStorage: new MemorySecureStorageService(),
     sound: { playRestEndSound: jest.fn(async () => {}) },
     storage: new MemoryStorageService(),
     systemUi: { hideSplashScreen: jest.fn(), setThemeMode: jest.fn() },
+    createBillingService: (client: Client) => new ServerBillingService(client),
     generateId: (): string => randomUUID(),
   } satisfies AppServices;
+  return { ...services, accountServer: new FakeAccountServer(api, clock) };
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;

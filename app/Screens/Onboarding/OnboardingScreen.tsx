@@ -1,36 +1,24 @@
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { ItemCard } from '@Components/ItemCard';
 import { Column } from '@Components/Layout';
+import { ProductHeading } from '@Components/ProductHeading';
 import { CATEGORY_COLORS, WORKPLACE_COLORS } from '@Constants/ItemColors';
 import { SPACING } from '@Constants/Theme';
 import { useUpdatePreferences } from '@Hooks/usePreferences';
 import { createThemedStyles } from '@Hooks/useTheme';
-import { Image } from 'expo-image';
+import type { ScreenProps } from '@Types/routes';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-export function OnboardingScreen(): React.ReactNode {
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): React.ReactNode {
   const styles = useStyles();
   const updatePreferences = useUpdatePreferences();
 
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Column gap="sm" style={styles.hero}>
-          <Image
-            source={require('@Assets/Images/icon.png')}
-            accessibilityLabel="Rotalift logo"
-            style={styles.logo}
-          />
-          <AppText role="heading" variant="display">
-            Rotalift
-          </AppText>
-          <AppText color="secondaryText" align="center">
-            Shifts, pay, training and food, planned around the hours you work.
-          </AppText>
-        </Column>
+        <ProductHeading />
         <Column gap="sm">
           <ItemCard
             color={WORKPLACE_COLORS[0].value}
@@ -60,6 +48,11 @@ export function OnboardingScreen(): React.ReactNode {
             label="Continue as guest"
             onPress={() => updatePreferences({ hasOnboarded: true })}
           />
+          <Button
+            variant="secondary"
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn')}
+          />
         </Column>
       </ScrollView>
     </SafeAreaView>
@@ -69,6 +62,4 @@ export function OnboardingScreen(): React.ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: SPACING.xl, padding: SPACING.lg },
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  logo: { width: 84, height: 84, borderRadius: 20 },
 }));

@@ -1,4 +1,7 @@
+import { attempt } from 'es-toolkit';
+
 import type { Collection, StoredRecord } from './Collection';
+import { TOMBSTONE_PARTITION } from './KeyIndex';
 import { RecordTable, type TableContext } from './RecordTable';
 
 export const FORMAT_VERSION = 1;
@@ -8,6 +11,11 @@ export class NewerFormatError extends Error {
   constructor(storedVersion: string) {
     super(`formatVersion must be at most ${FORMAT_VERSION}, received ${storedVersion}`);
   }
+}
+
+function readUpdatedAt(value: string): number | undefined {
+  const [, updatedAt] = attempt(() => JSON.parse(value).updatedAt);
+  return typeof updatedAt === 'number' ? updatedAt : undefined;
 }
 
 /** The record tables under one key prefix of a key-value storage. */
@@ -33,8 +41,53 @@ export class RecordStorage {
   eraseRecords(): void {
     const { storage, keyPrefix } = this.context;
     this.tables.clear();
-    for (const key of storage.getAllKeys()) {
-      if (key.startsWith(keyPrefix) && key !== FORMAT_VERSION_KEY) storage.remove(key);
+    for (const key of this.listKeys()) storage.remove(keyPrefix + key);
+  }
+
+  hasRecords(): boolean {
+    return this.listRecordKeys().length > 0;
+  }
+
+  /**
+   * Copies the records of every collection in `source`, without its tombstones. Of two entries with
+   * one id, the newer wins. Tables obtained earlier must not be used again.
+   */
+  importRecords(source: RecordStorage): void {
+    const { storage, keyPrefix } = source.context;
+    this.tables.clear();
+    for (const key of source.listRecordKeys()) {
+      this.importValue(key, storage.getString(keyPrefix + key) ?? '');
     }
+  }
+
+  /** RecordTable resolves an id that this leaves under two partitions. */
+  private importValue(key: string, value: string): void {
+    const { storage, keyPrefix, getTime } = this.context;
+    const existingValue = storage.getString(keyPrefix + key);
+    if (existingValue === undefined) return storage.set(keyPrefix + key, value);
+
+    const [updatedAt, existingUpdatedAt] = [value, existingValue].map(readUpdatedAt);
+    if (updatedAt === undefined || existingUpdatedAt === undefined) {
+      storage.set(`${keyPrefix}unreadable/${getTime()}/${key}`, value);
+    } else if (updatedAt > existingUpdatedAt) {
+      storage.set(keyPrefix + key, value);
+    }
+  }
+
+  /** Returns keys without `keyPrefix`. */
+  private listKeys(): string[] {
+    const { storage, keyPrefix } = this.context;
+    return storage
+      .getAllKeys()
+      .filter((key) => key.startsWith(keyPrefix) && key !== FORMAT_VERSION_KEY)
+      .map((key) => key.slice(keyPrefix.length));
+  }
+
+  /** Returns the `<name>/<partition>/<id>` keys that are not tombstones. */
+  private listRecordKeys(): string[] {
+    return this.listKeys().filter((key) => {
+      const [, partition, id] = key.split('/');
+      return id !== undefined && partition !== TOMBSTONE_PARTITION;
+    });
   }
 }

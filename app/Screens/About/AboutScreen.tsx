@@ -1,0 +1,41 @@
+import { Caption } from '@Components/Caption';
+import { Column } from '@Components/Layout';
+import { ListRow } from '@Components/ListRow';
+import { ProductHeading } from '@Components/ProductHeading';
+import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
+import Constants from 'expo-constants';
+
+export function AboutScreen(): React.ReactNode {
+  return (
+    <Screen title="About">
+      <Column gap="sm">
+        <ProductHeading />
+        <Caption align="center">Version {Constants.expoConfig?.version}</Caption>
+      </Column>
+      <Section title="Good to know">
+        <ListRow
+          icon="medkit-outline"
+          title="Not medical advice"
+          subtitle="Workouts and food figures are general wellness information. Talk to a health professional about what's right for you."
+        />
+        <ListRow
+          icon="wallet-outline"
+          title="Pay is an estimate"
+          subtitle="It's not payroll or tax advice. Check it against your pay stub."
+        />
+      </Section>
+      <Section title="Credits">
+        <ListRow
+          title="Food data"
+          subtitle="US Department of Agriculture, Agricultural Research Service. USDA National Nutrient Database for Standard Reference, Release 28 (SR28). Public domain."
+        />
+        <ListRow
+          title="Space Grotesk"
+          subtitle="Typeface by the Space Grotesk Project Authors. SIL Open Font License 1.1."
+        />
+        <ListRow title="Ionicons" subtitle="Icons by Ionic. MIT License." />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { ListRow } from '@Components/ListRow';
+import { Section } from '@Components/Section';
+import { useAccount } from '@Hooks/useAccount';
+import { useTierSummary } from '@Hooks/useTierSummary';
+import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '@Utils/text';
+
+export function AccountSection(): React.ReactNode {
+  const navigation = useNavigation();
+  const { account } = useAccount();
+  const plan = useTierSummary();
+
+  return (
+    <Section title="Account">
+      {account ? (
+        <ListRow
+          icon="person-circle-outline"
+          title={account.displayName ?? 'Your account'}
+          subtitle={account.email}
+          onPress={() => navigation.navigate('Account')}
+        />
+      ) : (
+        <ListRow
+          icon="log-in-outline"
+          title="Sign in"
+          subtitle="For sync, challenges and the trial"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+      <ListRow
+        icon="ribbon-outline"
+        title="Subscription"
+        subtitle={joinDetails(plan.name, plan.detail)}
+        onPress={() => navigation.navigate('Subscription')}
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title="Privacy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { FormTextField } from '@Components/Fields/FormFields';
+import { Screen } from '@Components/Screen';
+import { useAccountSession } from '@Contexts/AccountProvider';
+import { emailFormSchema } from '@Domain/Account/accountForms';
+import { requestCode } from '@Generated/sdk.gen';
+import { useZodForm } from '@Hooks/useZodForm';
+import { useMutation } from '@tanstack/react-query';
+
+import { describeSignInError } from '../signInErrors';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): React.ReactNode {
+  const { publicClient } = useAccountSession();
+  const form = useZodForm(emailFormSchema, { email: initialEmail });
+  const codeRequest = useMutation({
+    mutationFn: (email: string) => requestCode({ client: publicClient, body: { email } }),
+    onSuccess: (_reply, email) => onCodeSent(email),
+    onError: (error) => form.setError('email', { message: describeSignInError(error) }),
+  });
+  const submitEmail = form.handleSubmit(({ email }) => {
+    if (!codeRequest.isPending) codeRequest.mutate(email);
+  });
+
+  return (
+    <Screen
+      title="Sign in"
+      footer={<Button label="Send code" isLoading={codeRequest.isPending} onPress={submitEmail} />}
+    >
+      <AppText color="secondaryText">
+        No password needed: we email you a 6-digit code. New to Rotalift? This creates your free
+        account.
+      </AppText>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={() => submitEmail()}
+      />
+      <Banner
+        icon="lock-closed-outline"
+        message="An account adds optional sync, challenges and the workout trial. Your shifts and pay stay on this phone."
+      />
+    </Screen>
+  );
+}

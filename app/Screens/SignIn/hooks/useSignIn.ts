@@ -1,0 +1,38 @@
+import { useAccountSession } from '@Contexts/AccountProvider';
+import { useServices } from '@Contexts/ServicesContext';
+import type { VerifyRequest } from '@Generated/types.gen';
+import { showSuccessMessage } from '@Hooks/flashMessages';
+import { useUpdatePreferences } from '@Hooks/usePreferences';
+import { useNavigation } from '@react-navigation/native';
+
+/** Returns the function that signs in and then leaves the sign-in screen. */
+export function useSignIn(): (request: VerifyRequest) => Promise<void> {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const session = useAccountSession();
+  const updatePreferences = useUpdatePreferences();
+
+  const confirmMove = async (): Promise<boolean> => {
+    const answer = await dialogs.showDialog({
+      title: 'Move your guest data into this account?',
+      message:
+        'This covers the workouts, food and events you saved as a guest. If you keep them separate, they come back when you sign out. Shifts and pay stay either way.',
+      actions: [{ value: 'move', label: 'Move to account' }],
+      cancelLabel: 'Keep separate',
+    });
+    return answer === 'move';
+  };
+
+  return async (request) => {
+    const previousAccount = session.store.getState().account;
+    await session.signIn(request, confirmMove);
+    if (previousAccount && previousAccount.id !== session.store.getState().account?.id) {
+      // The screens below hold drafts of the previous account.
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+    } else if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+    updatePreferences({ hasOnboarded: true });
+    showSuccessMessage("You're signed in");
+  };
+}

@@ -1,0 +1,154 @@
+import type { Client } from '@Generated/client';
+import { getAccount, verifyCode } from '@Generated/sdk.gen';
+import type { Account, VerifyRequest } from '@Generated/types.gen';
+import { createAccountClient, createPublicClient } from '@Services/Api/apiClients';
+import { ConnectionMonitor } from '@Services/Api/ConnectionMonitor';
+import { TokenSource } from '@Services/Api/TokenSource';
+import { openTokenStorage } from '@Services/Api/tokenStorage';
+import type { AppServices } from '@Services/AppServices';
+import {
+  type CachedAccount,
+  cachedAccountCollection,
+} from '@Services/Storage/collections/accountCollections';
+import { Mutex, noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { buildDeletes, buildSaves } from './recordChanges';
+import { GUEST_OWNER_ID, type RecordStores } from './RecordStores';
+
+/** While `expired` (sign in again) or `deleted`, the account's records stay open. */
+export type SessionStatus = 'signedOut' | CachedAccount['status'];
+
+const END_CODES = {
+  signedIn: undefined,
+  signedOut: 'signed_out',
+  expired: 'session_expired',
+  deleted: 'account_deleted',
+} as const;
+
+export interface SessionState {
+  status: SessionStatus;
+  /** The cached reply of GET /me. Undefined for a guest. */
+  account: Account | undefined;
+  /** The server's clock minus the phone's, in milliseconds. */
+  clockOffset: number;
+  /** Bound to this sign-in. Unless that is active, it rejects without making a request. */
+  client: Client;
+  tokenSource: TokenSource;
+}
+
+/** Who is signed in, and the API client of that account. */
+export class AccountSession {
+  readonly connection = new ConnectionMonitor();
+  readonly publicClient: Client;
+  readonly store: StoreApi<SessionState>;
+
+  private readonly changeMutex = new Mutex();
+
+  constructor(
+    private readonly services: Pick<AppServices, 'api' | 'clock' | 'secureStorage'>,
+    private readonly stores: RecordStores,
+  ) {
+    this.publicClient = createPublicClient(services.api, this.connection);
+    this.store = createStore(() => this.loadState());
+  }
+
+  getServerTime(): number {
+    return this.services.clock.getTime() + this.store.getState().clockOffset;
+  }
+
+  /** Calls `confirmMove` if the guest has records, and moves them into the account on true. */
+  async signIn(body: VerifyRequest, confirmMove: () => Promise<boolean>): Promise<void> {
+    const { account, tokens } = (await verifyCode({ client: this.publicClient, body })).data;
+    const cachedAccount = this.buildCachedAccount(account);
+    await openTokenStorage(this.services.secureStorage, account.id).writeTokens(tokens);
+
+    const isGuest = this.store.getState().status === 'signedOut';
+    if (isGuest && this.stores.hasRecords(GUEST_OWNER_ID) && (await confirmMove())) {
+      this.stores.moveRecords(GUEST_OWNER_ID, account.id);
+    }
+    this.stores.applyChanges(buildSaves(cachedAccountCollection, [cachedAccount]));
+    this.switchOwner(account.id);
+  }
+
+  /** Hides the account's records without deleting any. Works offline. */
+  signOut(): void {
+    this.switchOwner(GUEST_OWNER_ID);
+  }
+
+  /** Reads GET /me again. A failure shows in the retry banner instead of rejecting. */
+  async refreshAccount(): Promise<void> {
+    const state = this.store.getState();
+    if (state.status !== 'signedIn') return;
+    try {
+      const { data } = await getAccount({ client: state.client });
+      // If the state changed meanwhile, this reply may be the older one.
+      if (this.store.getState() === state) this.saveAccount(this.buildCachedAccount(data));
+    } catch {
+      if (this.store.getState() === state) this.connection.store.setState({ hasFailed: true });
+    }
+  }
+
+  /** Runs a request that replies with the account, and caches the reply. Changes run in order. */
+  async changeAccount(sendRequest: (client: Client) => Promise<{ data: Account }>): Promise<void> {
+    const { client } = this.store.getState();
+    await this.changeMutex.acquire();
+    try {
+      const { data } = await sendRequest(client);
+      const state = this.store.getState();
+      if (state.client === client && state.status === 'signedIn') {
+        this.saveAccount(this.buildCachedAccount(data));
+      }
+    } finally {
+      this.changeMutex.release();
+    }
+  }
+
+  private buildCachedAccount(account: Account): CachedAccount {
+    const clockOffset = Date.parse(account.serverTime) - this.services.clock.getTime();
+    return { id: account.id, status: 'signedIn', account, clockOffset };
+  }
+
+  private saveAccount(cachedAccount: CachedAccount): void {
+    const { status, account, clockOffset } = cachedAccount;
+    this.stores.applyChanges(buildSaves(cachedAccountCollection, [cachedAccount]));
+    this.store.setState({ status, account, clockOffset });
+  }
+
+  private saveStatus(status: CachedAccount['status']): void {
+    const { account, clockOffset } = this.store.getState();
+    if (account) this.saveAccount({ id: account.id, status, account, clockOffset });
+  }
+
+  private switchOwner(ownerId: string): void {
+    const { account, tokenSource } = this.store.getState();
+    this.stores.switchOwner(ownerId);
+    tokenSource.endSession('signed_out');
+    this.store.setState(this.loadState());
+    if (account && account.id !== ownerId) {
+      // If the request fails, the token is gone from the phone and expires on the server.
+      tokenSource.revokeTokens().catch(noop);
+      this.stores.applyChanges(buildDeletes(cachedAccountCollection, [account]));
+    }
+  }
+
+  private loadState(): SessionState {
+    const { ownerId } = this.stores.activeOwnerStore.getState();
+    const cachedAccount = this.stores.getReader(cachedAccountCollection).getById(ownerId);
+    const { status = 'signedOut', account, clockOffset = 0 } = cachedAccount ?? {};
+    const tokenSource = new TokenSource(
+      {
+        storage: openTokenStorage(this.services.secureStorage, ownerId),
+        publicClient: this.publicClient,
+        getServerTime: () => this.getServerTime(),
+        onSessionEnd: (code) => {
+          if (code === 'session_expired') this.saveStatus('expired');
+          if (code === 'account_deleted') this.saveStatus('deleted');
+        },
+      },
+      END_CODES[status],
+    );
+    const client = createAccountClient(this.services.api, this.connection, tokenSource);
+    return { status, account, clockOffset, client, tokenSource };
+  }
+}
