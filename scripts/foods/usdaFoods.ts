@@ -17,12 +17,13 @@ function readUsdaFile(fileName: string): string[][] {
   return Papa.parse<string[]>(text, { delimiter: '^', quoteChar: '~', skipEmptyLines: true }).data;
 }
 
-/** Adds leading zeros, and removes regulatory notes and stray commas. */
+/** Adds leading zeros, and removes laboratory notes and stray commas. */
 export function formatServingLabel(label: string): string {
   return label
     .replace(/(?<![\w.])\.(?=\d)/g, '0.')
     .replace(/\([^)]*NLEA[^)]*\)|, +1 NLEA serving|NLEA /g, '')
-    .replace(/,? (excluding|without|with) refuse/g, '')
+    .replace(/,? (excluding|without|with) refuse|, +serving size varied.*/g, '')
+    .replace(/ +/g, ' ')
     .replace(/[, ]+\( */g, ' (')
     .replace(/ +\)/g, ')')
     .replace(/,[, ]+/g, ', ')

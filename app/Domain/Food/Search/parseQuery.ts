@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { MAX_FOOD_NAME_LENGTH } from '../foodItem';
 import { isStopWord, normalizeText, splitWords } from './words';
 
-const NUMBER = '(?:\\d+(?:[.,/]\\d+)?|[¼½¾⅓⅔]|\\b(?:an?|half|one|two|three|four|five|six) )';
+const NUMBER = '(?:\\b\\d+(?:[.,/]\\d+)?|[¼½¾⅓⅔]|\\b(?:an?|half|one|two|three|four|five|six) )';
 const UNIT = `(?:${[
   'g|gr|gram|kg|oz|fl oz|ounce|lb|pound|ml|cl|l|liter|litre|pint|tsp|teaspoon|tbsp|tablespoon',
   'bag|bar|bottle|bowl|box|bunch|can|cup|glass|handful|mug|pack|packet|piece|plate|portion|pot',

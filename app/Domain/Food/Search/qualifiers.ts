@@ -7,7 +7,8 @@ const UNCOOKED_WORDS = parseWordSet('dry raw uncooked');
 const STATE_WORDS = parseWordSet('frozen mashed salted unsalted unsweetened');
 const MINOR_WORDS = parseWordSet(`
   one two three four five six half big extra jumbo large medium mini regular small
-  can cup fillet fillets glass handful piece pieces portion scoop serving slice slices tbsp tsp
+  can chunks cubes cup fillet fillets glass halves handful piece pieces portion scoop serving
+  slice slices tbsp tsp
   air boneless chopped cold deep diced fresh grated hot iced lean melted natural organic oven pan
   peeled plain ripe shredded skinless sliced spicy warm whole
   homemade leftover my only some takeaway takeout

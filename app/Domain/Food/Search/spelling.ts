@@ -7,11 +7,9 @@ import type { WordIndex } from './wordIndex';
 export type Spelling = { word: string; penalty: number };
 
 const EDIT_PENALTY = 40;
-// A word of each of these lengths may have one more edit.
-const EDIT_LENGTH_THRESHOLDS = [4, 7];
+const INITIAL_EDIT_PENALTY = 10;
 const MIN_LENGTH_FOR_INITIAL_EDIT = 6;
 const MAX_LENGTH_DIFFERENCE = 2;
-const SHORTLIST_SIZE = 12;
 const MAX_SUGGESTION_COUNT = 3;
 const FUSE_OPTIONS = { threshold: 0.5, ignoreLocation: true, ignoreFieldNorm: true };
 
@@ -48,6 +46,7 @@ function measureDistance(typedWord: string, word: string): number {
   );
 }
 
+/** Limits Fuse's input to keywords of similar length with the same first letter or remainder. */
 function listCandidates(index: WordIndex, typedWord: string): string[] {
   const ending = typedWord.length < MIN_LENGTH_FOR_INITIAL_EDIT ? undefined : typedWord.slice(1);
   return Array.from(index.keywords.keys()).filter(
@@ -58,14 +57,20 @@ function listCandidates(index: WordIndex, typedWord: string): string[] {
 }
 
 /** Returns the keywords of `index` that `typedWord` may be a misspelling of, likeliest first. */
-export function suggestSpellings(index: WordIndex, typedWord: string): Spelling[] {
-  const maxEditCount = EDIT_LENGTH_THRESHOLDS.filter((length) => typedWord.length >= length).length;
+export function suggestSpellings(
+  index: WordIndex,
+  typedWord: string,
+  maxEditCount: number,
+): Spelling[] {
   // Fuse also matches inside longer words, so the edit distance decides among its results.
   const spellings = new Fuse(listCandidates(index, typedWord), FUSE_OPTIONS)
-    .search(typedWord, { limit: SHORTLIST_SIZE })
+    .search(typedWord)
     .map(({ item }) => ({ word: item, distance: measureDistance(typedWord, item) }))
     .filter(({ distance }) => Math.floor(distance) <= maxEditCount)
-    .map(({ word, distance }) => ({ word, penalty: distance * EDIT_PENALTY }))
+    .map(({ word, distance }) => ({
+      word,
+      penalty: distance * EDIT_PENALTY + (word[0] === typedWord[0] ? 0 : INITIAL_EDIT_PENALTY),
+    }))
     .filter(({ word, penalty }) => (index.keywords.get(word) ?? 0) >= penalty);
   return sortBy(spellings, ['penalty']).slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, uniq } from 'es-toolkit';
 
 export function parseWordSet(text: string): ReadonlySet<string> {
   return new Set(text.trim().split(/\s+/));
@@ -23,10 +23,18 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
-/** Returns `word` and its possible singulars and plurals, including forms that are not words. */
+function listSingulars(word: string): string[] {
+  return word.endsWith('s')
+    ? [word.slice(0, -1), word.replace(/([hosx])es$/, '$1').replace(/ies$/, 'y')]
+    : [word, word.replace(/oe$/, 'o')];
+}
+
+function listPlurals(singular: string): string[] {
+  return [`${singular}s`, singular.replace(/[hosx]$/, '$&es').replace(/y$/, 'ies')];
+}
+
+/** Returns `word` and its possible singulars and plurals, also for "potatos" and "potatoe". */
 export function listInflections(word: string): string[] {
   if (word.length < 3) return [word];
-  return word.endsWith('s')
-    ? [word, word.slice(0, -1), word.replace(/es$/, ''), word.replace(/ies$/, 'y')]
-    : [word, `${word}s`, `${word}es`, word.replace(/y$/, 'ies'), word.replace(/oe$/, 'o')];
+  return uniq(listSingulars(word).flatMap((singular) => [singular, ...listPlurals(singular)]));
 }
