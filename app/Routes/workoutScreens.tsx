@@ -1,4 +1,5 @@
 import { ConflictReviewScreen } from '@Screens/Workouts/ConflictReviewScreen';
+import { PlanPreviewScreen } from '@Screens/Workouts/PlanPreviewScreen';
 import { WorkoutProfileScreen } from '@Screens/Workouts/WorkoutProfileScreen';
 
 import { Stack } from './Stack';
@@ -6,6 +7,7 @@ import { Stack } from './Stack';
 export const workoutScreens = (
   <>
     <Stack.Screen name="WorkoutProfile" component={WorkoutProfileScreen} />
+    <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
     <Stack.Screen name="ConflictReview" component={ConflictReviewScreen} />
   </>
 );

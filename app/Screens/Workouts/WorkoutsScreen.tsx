@@ -10,6 +10,7 @@ import { useSessions } from '@Hooks/useSessions';
 import { useNavigation } from '@react-navigation/native';
 
 import { ConflictBanner } from './Components/ConflictBanner';
+import { PlanCard } from './Components/PlanCard';
 import { UpcomingSessions } from './Components/UpcomingSessions';
 
 const HISTORY_SESSION_COUNT = 3;
@@ -36,6 +37,7 @@ export function WorkoutsScreen(): React.ReactNode {
       <ConflictBanner />
       {unfinishedSession && <SessionCard session={unfinishedSession} />}
       <UpcomingSessions />
+      <PlanCard />
       <ListRow
         icon="library-outline"
         title="Exercises"

@@ -20,14 +20,14 @@ const MAX_EXTRA_REP_STEPS = 8;
 const EPLEY_REPS = 30;
 
 export const LOAD_REASON_LABELS = {
-  addWeight: 'Heavier, because every set reached the top of the range.',
-  addReps: 'A little more, because you finished every set last time.',
-  stepTooLarge: 'More at the same weight, because the next one is over 10% heavier.',
-  repeat: 'The same again, because last time fell short.',
-  failedTwice: 'Easier, because the last two workouts fell short.',
-  longBreak: 'Easier, because you last did this over three weeks ago.',
-  newRepRange: 'Worked out from what you lifted for a different number of reps.',
-  outgrown: "You've outgrown this one. Add weight or swap it for something harder.",
+  addWeight: 'heavier, because every set reached the top of the range',
+  addReps: 'a little more, because you finished every set last time',
+  stepTooLarge: 'more at the same weight, because the next one is over 10% heavier',
+  repeat: 'the same again, because last time fell short',
+  failedTwice: 'easier, because the last two workouts fell short',
+  longBreak: 'easier, because you last did this over three weeks ago',
+  newRepRange: 'worked out from what you lifted for a different number of reps',
+  outgrown: 'time to add weight or swap in something harder',
 };
 
 export interface LoadSuggestion {
