@@ -21,7 +21,7 @@ test('a shift of 17:00–23:00 proposes a move for a session at 18:00', async ()
   await reviewAddedShift();
 
   expect(await screen.findByText('Wed, Mar 3 · 15:15')).toBeOnTheScreen();
-  expect(screen.getByText('Overlaps your shift, 17:00 – 23:00')).toBeOnTheScreen();
+  expect(screen.getByText('Your 17:00 – 23:00 shift overlaps it')).toBeOnTheScreen();
 });
 
 test('the session is unchanged until the move is accepted', async () => {

@@ -8,12 +8,18 @@ import { buildPlanDraft } from '@Domain/Workouts/Planning/planDraft';
 import type { TrainingHistory } from '@Domain/Workouts/Planning/suggestLoad';
 import type { Session } from '@Domain/Workouts/session';
 import { DEFAULT_WORKOUT_PROFILE, type WorkoutProfile } from '@Domain/Workouts/workoutProfile';
+import { workoutProfileCollection } from '@Services/Storage/collections/planCollections';
+import { buildSaves } from '@Stores/recordChanges';
 
 export const PLAN_START = '2027-03-01T09:00';
 export const BUNDLED_LIBRARY = createExerciseLibrary([]);
 
 export function buildWorkoutProfile(overrides: Partial<WorkoutProfile> = {}): WorkoutProfile {
   return { ...DEFAULT_WORKOUT_PROFILE, ...overrides };
+}
+
+export function buildProfileRecords(overrides: Partial<WorkoutProfile> = {}) {
+  return buildSaves(workoutProfileCollection, [buildWorkoutProfile(overrides)]);
 }
 
 export function getRotation(name: string): Rotation {

@@ -5,7 +5,7 @@ import { addShift, openConflictReview } from '@Tests/support/planActions';
 import { renderApp, restartApp } from '@Tests/support/renderApp';
 import { buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';
 import { buildSession, readStoredSessions } from '@Tests/support/sessionFactories';
-import { openTab, pressControl } from '@Tests/support/userActions';
+import { openTab, pickValue, pressControl } from '@Tests/support/userActions';
 
 const BANNER_TEXT = '1 workout clashes with work or sleep.';
 
@@ -61,6 +61,16 @@ test('offers a manual choice when neither day has a free slot', async () => {
   expect(await screen.findByText('No free time that day or the next')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Pick a time/ })).toBeEnabled();
   expect(screen.queryByRole('button', { name: /^Accept/ })).toBeNull();
+});
+
+test('Pick a time moves the session to the chosen time', async () => {
+  const services = await renderReview();
+
+  await pressControl(/^Pick a time/);
+  await pickValue('Time', '08:00');
+  await pressControl('Move workout');
+
+  expect(listStoredStarts(services)).toEqual(['2027-03-03T08:00']);
 });
 
 test('Skip keeps the workout planned at its time', async () => {

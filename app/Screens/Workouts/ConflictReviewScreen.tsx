@@ -4,8 +4,11 @@ import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { SPACING } from '@Constants/Theme';
+import type { Session } from '@Domain/Workouts/session';
+import { MoveSheet } from '@Screens/Sessions/Components/MoveSheet';
 import { FlashList } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ProposalCard } from './Components/ProposalCard';
@@ -15,6 +18,7 @@ export function ConflictReviewScreen({
   navigation,
 }: ScreenProps<'ConflictReview'>): React.ReactNode {
   const { proposals, acceptProposals, skipProposal } = useConflictReview();
+  const [sessionToMove, setSessionToMove] = useState<Session>();
   const moveCount = proposals.filter(({ proposedStartAt }) => proposedStartAt !== null).length;
 
   return (
@@ -61,9 +65,13 @@ export function ConflictReviewScreen({
               proposal={item}
               onAccept={() => acceptProposals([item])}
               onSkip={() => skipProposal(item)}
+              onPickTime={() => setSessionToMove(item.session)}
             />
           )}
         />
+      )}
+      {sessionToMove && (
+        <MoveSheet session={sessionToMove} onClose={() => setSessionToMove(undefined)} />
       )}
     </Screen>
   );

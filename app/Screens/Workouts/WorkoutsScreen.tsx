@@ -41,7 +41,7 @@ export function WorkoutsScreen(): React.ReactNode {
       <ListRow
         icon="library-outline"
         title="Exercises"
-        subtitle="Previews, cues and your own exercises"
+        subtitle="Previews, cues and your own"
         onPress={() => navigate('Exercises')}
       />
       {finishedSessions.length > 0 && (

@@ -20,7 +20,7 @@ const MARGIN_MINUTES = 30;
 export const PLACEMENT_REASON_LABELS = {
   dayOff: 'On a day off',
   afterSleep: 'After time to sleep off your night shift',
-  beforeShift: 'Before your shift, with time to get ready',
+  beforeShift: 'Before your shift, with time to spare',
   afterShift: 'After your shift, with time to unwind',
 };
 

@@ -70,6 +70,10 @@ describe('progression', () => {
     expect(getSuggestion([sets], { exerciseId: 'dumbbell-curl' })?.weightKg).toBe(expected);
   });
 
+  test('suggests a loadable weight in kilograms after one logged in pounds', () => {
+    expect(getSuggestion([buildDoneSets(toKilograms(150, 'lb'), 8, 8)])?.weightKg).toBe('67.5');
+  });
+
   test('ignores warm-up sets', () => {
     const sets = [...buildDoneSets('20', 5), ...buildDoneSets('60', 12, 12)];
 

@@ -56,6 +56,14 @@ function scaleByPercent(value: number, changePercent: number): number {
   return (value * (100 + changePercent)) / 100;
 }
 
+/** Keeps a weight that was logged in `unit`, and rounds one logged in the other unit to `grid`. */
+function toLoadableKilograms(weightKg: string, grid: LoadGrid, unit: WeightUnit): string {
+  const weight = fromKilograms(weightKg, unit);
+  const isLoggedInUnit = Number(toKilograms(weight, unit)) === Number(weightKg);
+  if (isLoggedInUnit || weight < grid.min) return weightKg;
+  return toKilograms(roundDownToGrid(weight, grid), unit);
+}
+
 function suggestReps({ last, previous, isAfterBreak, nextReps }: Progress): LoadSuggestion {
   const reducedReps = Math.max(Math.floor(scaleByPercent(last.reps, -MAX_CHANGE_PERCENT)), 1);
   if (isAfterBreak) return { reps: reducedReps, reason: 'longBreak' };
@@ -70,7 +78,7 @@ function suggestReps({ last, previous, isAfterBreak, nextReps }: Progress): Load
 
 function suggestWeight(progress: Progress, grid: LoadGrid, unit: WeightUnit): LoadSuggestion {
   const { last, previous, isAfterBreak, repRange, nextReps } = progress;
-  const { weightKg = '0' } = last;
+  const weightKg = toLoadableKilograms(last.weightKg ?? '0', grid, unit);
   const weight = fromKilograms(weightKg, unit);
   const hasFailed = ({ isEverySetDone, reps }: Performance): boolean =>
     !isEverySetDone || reps < repRange.min;
@@ -102,7 +110,7 @@ function suggestWeight(progress: Progress, grid: LoadGrid, unit: WeightUnit): Lo
   if (hasFailed(last)) {
     // A failure at a heavier weight has already had its reduction.
     const hasFailedTwice =
-      previous && hasFailed(previous) && Number(previous.weightKg) <= Number(weightKg);
+      previous && hasFailed(previous) && Number(previous.weightKg) <= Number(last.weightKg);
     return hasFailedTwice && reducedWeight < weight
       ? { ...reduction, reason: 'failedTwice' }
       : { reps: repRange.min, weightKg, reason: 'repeat' };

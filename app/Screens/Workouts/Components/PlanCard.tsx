@@ -2,7 +2,6 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
-import { FieldRow } from '@Components/Fields/FieldRow';
 import { ProgressBar } from '@Components/ProgressBar';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useEntitlement } from '@Hooks/useEntitlement';
@@ -50,20 +49,16 @@ export function PlanCard(): React.ReactNode {
       {isLocked && (
         <Caption>New plans need the trial or a membership. Your saved workouts stay yours.</Caption>
       )}
-      <FieldRow>
-        <Button
-          label="New plan"
-          variant={isLocked || plan ? 'secondary' : 'primary'}
-          icon={isLocked ? 'lock-closed-outline' : undefined}
-          isDisabled={isLocked}
-          onPress={() =>
-            hasProfile
-              ? navigate('PlanPreview')
-              : navigate('WorkoutProfile', { isForNewPlan: true })
-          }
-        />
-        {isLocked && <UnlockPlansButton />}
-      </FieldRow>
+      {isLocked && <UnlockPlansButton />}
+      <Button
+        label="New plan"
+        variant={isLocked || plan ? 'secondary' : 'primary'}
+        icon={isLocked ? 'lock-closed-outline' : undefined}
+        isDisabled={isLocked}
+        onPress={() =>
+          hasProfile ? navigate('PlanPreview') : navigate('WorkoutProfile', { isForNewPlan: true })
+        }
+      />
     </Card>
   );
 }

@@ -10,27 +10,31 @@ import type { ConflictCause, Proposal } from '@Domain/Workouts/Conflicts/conflic
 import type { Session } from '@Domain/Workouts/session';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { createThemedStyles } from '@Hooks/useTheme';
-import { useNavigation } from '@react-navigation/native';
 
 import { useFormatStart } from '../hooks/useFormatStart';
 import { ReasonRow } from './ReasonRow';
 
 const CAUSE_LABELS: Record<ConflictCause['type'], string> = {
-  overlap: 'Overlaps your shift',
-  beforeShift: 'Ends less than an hour before your shift',
-  afterShift: 'Starts less than an hour after your shift',
-  recovery: 'Cuts into your sleep after your shift',
+  overlap: 'overlaps it',
+  beforeShift: 'starts less than an hour after it',
+  afterShift: 'ends less than an hour before it',
+  recovery: 'leaves too little time to sleep first',
 };
 
 interface ProposalCardProps {
   proposal: Proposal<Session>;
   onAccept(): void;
   onSkip(): void;
+  onPickTime(): void;
 }
 
-export function ProposalCard({ proposal, onAccept, onSkip }: ProposalCardProps): React.ReactNode {
+export function ProposalCard({
+  proposal,
+  onAccept,
+  onSkip,
+  onPickTime,
+}: ProposalCardProps): React.ReactNode {
   const styles = useStyles();
-  const { navigate } = useNavigation();
   const { formatTimeSpan } = useFormatters();
   const formatStart = useFormatStart();
   const { session, cause, proposedStartAt } = proposal;
@@ -47,7 +51,7 @@ export function ProposalCard({ proposal, onAccept, onSkip }: ProposalCardProps):
       </Row>
       <ReasonRow
         icon={cause.type === 'recovery' ? 'moon-outline' : 'briefcase-outline'}
-        text={`${CAUSE_LABELS[cause.type]}, ${formatTimeSpan(cause.shift)}`}
+        text={`Your ${formatTimeSpan(cause.shift)} shift ${CAUSE_LABELS[cause.type]}`}
       />
       <Column style={styles.proposal}>
         <Caption>{proposedStartAt ? 'Move to' : 'No move to suggest'}</Caption>
@@ -60,7 +64,7 @@ export function ProposalCard({ proposal, onAccept, onSkip }: ProposalCardProps):
           variant="text"
           label="Pick a time"
           accessibilityLabel={`Pick a time for ${sessionName}`}
-          onPress={() => navigate('SessionEditor', { sessionId: session.id })}
+          onPress={onPickTime}
         />
         <Button
           variant="text"

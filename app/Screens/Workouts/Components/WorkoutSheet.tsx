@@ -2,12 +2,11 @@ import { Caption } from '@Components/Caption';
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import type { Session, SessionExercise } from '@Domain/Workouts/session';
-import { formatWeight } from '@Domain/Workouts/weights';
 import type { WorkoutPlan } from '@Domain/Workouts/workoutPlan';
 import { useGetAdaptation } from '@Hooks/useAdaptSession';
-import { useFormatters } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
-import { usePreferences } from '@Hooks/usePreferences';
+import { ExerciseThumbnail } from '@Screens/Exercises/Components/ExerciseThumbnail';
+import { useSetFormatters } from '@Screens/Sessions/hooks/useSetFormatters';
 import { joinDetails } from '@Utils/text';
 
 import { PlanReasons } from './PlanReasons';
@@ -21,27 +20,27 @@ interface WorkoutSheetProps {
 /** The exercises and reasons of one session in a plan preview. */
 export function WorkoutSheet({ session, plan, onClose }: WorkoutSheetProps): React.ReactNode {
   const { getExercise } = useExercises();
-  const { weightUnit } = usePreferences();
-  const { formatNumber } = useFormatters();
-  const adaptation = useGetAdaptation()(session, plan);
+  const { formatSets } = useSetFormatters();
+  const getAdaptation = useGetAdaptation();
+  const { exercises } = getAdaptation(session, plan)?.session ?? session;
 
   const describeSets = ({ exerciseId, sets, repRange }: SessionExercise): string => {
-    const { measure, isPerSide } = getExercise(exerciseId);
-    const { reps, weightKg } = sets[0] ?? {};
-    const isRangeShown = repRange && !adaptation?.loadReasons.has(exerciseId);
-    const target = isRangeShown ? `${repRange.min}–${repRange.max}` : reps;
+    const exercise = getExercise(exerciseId);
+    const isBelowMax = repRange && sets.every(({ reps }) => reps < repRange.max);
     return joinDetails(
-      `${sets.length} × ${target} ${measure}${isPerSide ? ' each side' : ''}`,
-      weightKg && formatWeight(weightKg, weightUnit, formatNumber),
+      formatSets(sets, exercise),
+      exercise.isPerSide && 'each side',
+      isBelowMax && `build to ${repRange.max}`,
     );
   };
 
   return (
     <Sheet title={session.title} onClose={onClose}>
       <PlanReasons session={session} draftPlan={plan} />
-      {(adaptation?.session ?? session).exercises.map((entry) => (
+      {exercises.map((entry) => (
         <ListRow
           key={entry.exerciseId}
+          leading={<ExerciseThumbnail exercise={getExercise(entry.exerciseId)} />}
           title={getExercise(entry.exerciseId).name}
           subtitle={describeSets(entry)}
         />
