@@ -1,1 +1,26 @@
-export type FoodRouteParams = { FoodSearch: { date: string }; Water: { date: string } };
+type SlotName = 'breakfast' | 'lunch' | 'dinner' | 'snack';
+type DishKind = 'meal' | 'recipe';
+
+/** Without `slot`, the time of day chooses it. */
+type LogParams = { date: string; slot?: SlotName };
+
+export type FoodRouteParams = {
+  FoodSearch: LogParams;
+  FoodServing: (Required<LogParams> & { optionId: string }) | { entryId: string };
+  QuickAdd: LogParams;
+  /** Without `slot`, copies the whole day. */
+  CopyFood: { date: string; slot?: SlotName };
+  Water: { date: string };
+  FoodTargets: undefined;
+  SavedFoods: undefined;
+  CustomFoodEditor: { foodId?: string; initialName?: string };
+  DishEditor: {
+    kind: DishKind;
+    dishId?: string;
+    /** The logged meal whose entries a new dish starts with. */
+    source?: Required<LogParams>;
+    /** Set by IngredientSearch, as a new object for each choice. */
+    addedItem?: { optionId: string };
+  };
+  IngredientSearch: { kind: DishKind };
+};

@@ -27,6 +27,11 @@ export const MEAL_SLOT_LABELS: Record<MealSlot, string> = {
   snack: 'Snacks',
 };
 
+/** Returns the slot's label for use inside a sentence. */
+export function getSlotName(slot: MealSlot): string {
+  return MEAL_SLOT_LABELS[slot].toLowerCase();
+}
+
 export function getDefaultSlot(time: ClockTime): MealSlot {
   if (time >= '04:00' && time < '11:00') return 'breakfast';
   if (time >= '11:00' && time < '15:00') return 'lunch';

@@ -12,7 +12,7 @@ export const MACRO_LABELS: Record<Macro, string> = {
   fat: 'Fat',
 };
 
-const KCAL_PER_GRAM: Record<Macro, number> = { protein: 4, carbs: 4, fat: 9 };
+export const KCAL_PER_GRAM: Record<Macro, number> = { protein: 4, carbs: 4, fat: 9 };
 const ZERO_NUTRIENTS: Nutrients = { kcal: 0, protein: 0, carbs: 0, fat: 0 };
 
 export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {

@@ -14,8 +14,8 @@ import { scaleNutrients } from './nutrients';
 /** The weight that `per100g` refers to. */
 export const REFERENCE_GRAMS = 100;
 
-// Removes floating-point error, so that an amount reads back as it was typed.
-const AMOUNT_FRACTION_DIGITS = 6;
+/** Removes floating-point error, so that an amount reads back as it was typed. */
+export const AMOUNT_FRACTION_DIGITS = 6;
 
 /** An amount of one food. Holds its own name and nutrients, so it outlives edits to the food. */
 export const portionSchema = z.object({

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { foodItemSchema } from './foodItem';
+import { foodItemSchema, type Nutrients } from './foodItem';
 import { scaleNutrients, sumNutrients } from './nutrients';
 import { type Portion, portionSchema } from './portion';
 
@@ -22,8 +22,14 @@ export const recipeSchema = savedMealSchema.extend({
 export type SavedMeal = z.infer<typeof savedMealSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 
-export function getServingGrams({ items, yieldServings }: Omit<Recipe, 'id' | 'name'>): number {
+type RecipeContent = Pick<Recipe, 'items' | 'yieldServings'>;
+
+export function getServingGrams({ items, yieldServings }: RecipeContent): number {
   return sumBy(items, ({ grams = 0 }) => grams) / yieldServings;
+}
+
+export function getServingNutrients({ items, yieldServings }: RecipeContent): Nutrients {
+  return scaleNutrients(sumNutrients(items), 1 / yieldServings);
 }
 
 /** Returns one serving of `recipe`. */
@@ -34,6 +40,6 @@ export function buildRecipePortion(recipe: Recipe): Portion {
     recipeId: recipe.id,
     grams,
     serving: { label: DEFAULT_SERVING_LABEL, grams },
-    nutrients: scaleNutrients(sumNutrients(recipe.items), 1 / recipe.yieldServings),
+    nutrients: getServingNutrients(recipe),
   };
 }

@@ -1,5 +1,96 @@
+import { AddButton } from '@Components/AddButton';
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { Caption } from '@Components/Caption';
+import { FieldRow } from '@Components/Fields/FieldRow';
+import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
+import { UnreadableRecordsBanner } from '@Components/UnreadableRecordsBanner';
+import { MEAL_SLOTS } from '@Domain/Food/foodLog';
+import { sumNutrients } from '@Domain/Food/nutrients';
+import { useFormatters, useToday } from '@Hooks/useDeviceState';
+import { useNavigation } from '@react-navigation/native';
 
-export function FoodScreen(): React.ReactNode {
-  return <Screen title="Food" />;
+import { DayPager } from './Components/DayPager';
+import { DaySummary } from './Components/DaySummary';
+import { MealCard } from './Components/MealCard';
+import { WaterCard } from './Components/WaterCard';
+import { WeekChart } from './Components/WeekChart';
+import { useFoodDate } from './hooks/useFoodDate';
+import { useFoodEntries } from './hooks/useFoodEntries';
+import { type FoodTabProps, useSelectedDate } from './hooks/useSelectedDate';
+
+export function FoodScreen(props: FoodTabProps): React.ReactNode {
+  const { navigate } = useNavigation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const foodDate = useFoodDate();
+  const date = useSelectedDate(props, foodDate);
+  const entries = useFoodEntries({ date });
+
+  return (
+    <Screen
+      title="Food"
+      headerActions={
+        <>
+          <IconButton icon="book-outline" label="My foods" onPress={() => navigate('SavedFoods')} />
+          <IconButton
+            icon="options-outline"
+            label="Daily targets"
+            onPress={() => navigate('FoodTargets')}
+          />
+        </>
+      }
+      floatingAction={<AddButton date={date} />}
+    >
+      <UnreadableRecordsBanner />
+      <DayPager
+        date={date}
+        onSelect={(selectedDate) => props.navigation.setParams({ date: selectedDate })}
+      />
+      {date === foodDate && foodDate !== today && (
+        <Banner
+          icon="moon-outline"
+          message={`Showing ${formatDate(date, 'weekdayLong')}, the day your shift started.`}
+        />
+      )}
+      <DaySummary totals={sumNutrients(entries)} />
+      <FieldRow>
+        <Button
+          variant="secondary"
+          icon="search"
+          label="Add food"
+          onPress={() => navigate('FoodSearch', { date })}
+        />
+        <Button
+          variant="secondary"
+          icon="flash-outline"
+          label="Quick add"
+          onPress={() => navigate('QuickAdd', { date })}
+        />
+      </FieldRow>
+      <WaterCard date={date} onPress={() => navigate('Water', { date })} />
+      <Section
+        title="Meals"
+        accessory={
+          entries.length > 0 && (
+            <Button
+              variant="text"
+              label="Copy day"
+              onPress={() => navigate('CopyFood', { date })}
+            />
+          )
+        }
+      >
+        {MEAL_SLOTS.map((slot) => (
+          <MealCard key={slot} target={{ date, slot }} />
+        ))}
+      </Section>
+      <WeekChart date={date} />
+      <Caption align="center">
+        Calories and macros are estimates for general wellness, not medical advice.
+      </Caption>
+    </Screen>
+  );
 }

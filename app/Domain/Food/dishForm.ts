@@ -1,0 +1,34 @@
+import { createNumberField } from '@Utils/numberInput';
+import { z } from 'zod';
+
+import { nameField } from './foodFields';
+import { MAX_GRAMS } from './foodItem';
+import { portionField } from './portionField';
+import { getServingGrams, MAX_ITEM_COUNT, MAX_YIELD_SERVINGS } from './recipe';
+
+/** The fields that determine the nutrients of a dish, which is a recipe or a saved meal. */
+export const dishContentSchema = z.object({
+  items: z
+    .array(portionField)
+    .min(1, 'Add at least one food.')
+    .max(MAX_ITEM_COUNT, `Use up to ${MAX_ITEM_COUNT} foods.`),
+  /** Always 1 for a meal. */
+  yieldServings: createNumberField({
+    min: 1,
+    max: MAX_YIELD_SERVINGS,
+    isInteger: true,
+    message: `Enter 1 to ${MAX_YIELD_SERVINGS} servings.`,
+  }),
+});
+
+export const dishFormSchema = dishContentSchema
+  .extend({ name: nameField, kind: z.enum(['meal', 'recipe']) })
+  .transform(({ kind, ...dish }, context) => {
+    if (kind === 'recipe' && getServingGrams(dish) > MAX_GRAMS) {
+      const message = `One serving can weigh up to ${MAX_GRAMS} g. Enter more servings.`;
+      context.addIssue({ code: 'custom', path: ['yieldServings'], message });
+    }
+    return dish;
+  });
+
+export type DishFormValues = z.input<typeof dishFormSchema>;

@@ -1,0 +1,78 @@
+import { type NumberLimits, parseLimitedNumber, toNumberInput } from '@Utils/numberInput';
+import { compact, round, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { MAX_GRAMS, type Serving, servingSchema } from './foodItem';
+import { getAmount, type Portion, portionSchema, resizePortion } from './portion';
+
+/** The `servingIndex` of an amount in grams. */
+export const GRAMS_INDEX = -1;
+
+const OUNCE: Serving = { label: '1 oz', grams: 28.35 };
+const MAX_SERVINGS = 100;
+
+export const GRAM_LIMITS: NumberLimits = {
+  min: 0,
+  isMinExclusive: true,
+  max: MAX_GRAMS,
+  message: `Enter more than 0 and no more than ${MAX_GRAMS} g.`,
+};
+
+export const SERVING_LIMITS: NumberLimits = {
+  ...GRAM_LIMITS,
+  max: MAX_SERVINGS,
+  message: `Enter more than 0 and no more than ${MAX_SERVINGS} servings.`,
+};
+
+const portionValuesSchema = z.object({
+  /** The portion before any edit. */
+  portion: portionSchema,
+  servings: z.array(servingSchema),
+  servingIndex: z.int(),
+  amount: z.string(),
+  isAmountTyped: z.boolean(),
+});
+
+export type PortionValues = z.infer<typeof portionValuesSchema>;
+
+type ParsedPortion = { portion: Portion; error?: never } | { portion?: never; error: string };
+
+/** The portion's own serving wins over one of `foodServings` with the same label. */
+export function toPortionValues(portion: Portion, foodServings: Serving[] = []): PortionValues {
+  return {
+    portion,
+    servings: uniqBy(compact([portion.serving, ...foodServings, OUNCE]), ({ label }) => label),
+    servingIndex: portion.serving ? 0 : GRAMS_INDEX,
+    amount: toNumberInput(getAmount(portion)),
+    isAmountTyped: false,
+  };
+}
+
+export function parsePortionValues(values: PortionValues): ParsedPortion {
+  const serving = values.servings[values.servingIndex];
+  const { value, error } = parseLimitedNumber(
+    values.amount,
+    values.portion.grams === undefined
+      ? SERVING_LIMITS
+      : { ...GRAM_LIMITS, max: MAX_GRAMS / (serving?.grams ?? 1) },
+  );
+  if (error !== undefined) return { error };
+  return { portion: resizePortion(values.portion, Number(value), serving) };
+}
+
+/** Keeps a typed amount. Otherwise the amount becomes one serving, or the same weight in grams. */
+export function selectServing(values: PortionValues, servingIndex: number): PortionValues {
+  if (values.isAmountTyped || servingIndex === values.servingIndex) {
+    return { ...values, servingIndex };
+  }
+  const grams = parsePortionValues(values).portion?.grams ?? 0;
+  const amount = servingIndex === GRAMS_INDEX ? round(grams, 2) : 1;
+  return { ...values, servingIndex, amount: toNumberInput(amount) };
+}
+
+export const portionField = portionValuesSchema.transform((values, context) => {
+  const { portion, error } = parsePortionValues(values);
+  if (portion) return portion;
+  context.addIssue({ code: 'custom', message: error });
+  return z.NEVER;
+});

@@ -1,0 +1,61 @@
+import { GridText } from '@Components/GridText';
+import { CATEGORY_COLORS } from '@Constants/ItemColors';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { useColors } from '@Hooks/useTheme';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+const SIZE = 116;
+const STROKE_WIDTH = 10;
+const CENTER = SIZE / 2;
+const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: CENTER - STROKE_WIDTH / 2 };
+const CIRCUMFERENCE = 2 * Math.PI * CIRCLE_PROPS.r;
+
+interface CalorieRingProps {
+  kcal: number;
+  targetKcal: number;
+}
+
+export function CalorieRing({ kcal, targetKcal }: CalorieRingProps): React.ReactNode {
+  const colors = useColors();
+  const { formatNumber } = useFormatters();
+  const remainingKcal = targetKcal - Math.round(kcal);
+  const figure = formatNumber(Math.abs(remainingKcal));
+  const caption = remainingKcal < 0 ? 'kcal over' : 'kcal left';
+
+  return (
+    <View accessible role="img" aria-label={`${figure} ${caption}`} style={styles.ring}>
+      <Svg
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
+        fill="none"
+        strokeWidth={STROKE_WIDTH}
+        style={StyleSheet.absoluteFill}
+      >
+        <Circle {...CIRCLE_PROPS} stroke={colors.border} />
+        {kcal > 0 && (
+          <Circle
+            {...CIRCLE_PROPS}
+            stroke={CATEGORY_COLORS.food}
+            strokeLinecap="round"
+            strokeDasharray={[(kcal / targetKcal) * CIRCUMFERENCE, CIRCUMFERENCE]}
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          />
+        )}
+      </Svg>
+      <GridText variant="title">{figure}</GridText>
+      <GridText variant="caption" color="secondaryText">
+        {caption}
+      </GridText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE,
+    height: SIZE,
+  },
+});

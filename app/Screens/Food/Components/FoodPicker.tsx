@@ -1,0 +1,139 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { Caption } from '@Components/Caption';
+import { EmptyState } from '@Components/EmptyState';
+import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
+import { TextField } from '@Components/Fields/TextField';
+import { IconButton } from '@Components/IconButton';
+import { Column, Row } from '@Components/Layout';
+import { RetryBanner } from '@Components/RetryBanner';
+import { SPACING } from '@Constants/Theme';
+import { buildFoodOption, type FoodOption } from '@Domain/Food/foodOptions';
+import { searchFoods } from '@Domain/Food/searchBundledFoods';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFoodOptions } from '../hooks/useFoodOptions';
+
+const LIST_CHOICES = buildChoices({ recentOptions: 'Recent', savedOptions: 'My foods' });
+
+const EMPTY_STATES = {
+  recentOptions: {
+    icon: 'restaurant-outline',
+    title: 'What did you eat?',
+    message: 'Search for a food. Next time, it will be here to add with one tap.',
+  },
+  savedOptions: {
+    icon: 'book-outline',
+    title: 'Nothing saved yet',
+    message: 'Your own foods, meals and recipes show up here.',
+  },
+  matches: {
+    icon: 'search-outline',
+    title: 'No matches',
+    message: 'Try a shorter name, or create the food from its label.',
+  },
+} as const;
+
+interface FoodPickerProps {
+  renderOption(option: FoodOption): React.ReactElement;
+  isOptionAllowed?(option: FoodOption): boolean;
+  /** Shown beside the choice of list. */
+  accessory?: React.ReactNode;
+}
+
+/** A search field over the recent or saved foods, which the matches replace while it has text. */
+export function FoodPicker({
+  renderOption,
+  isOptionAllowed = () => true,
+  accessory,
+}: FoodPickerProps): React.ReactNode {
+  const { navigate } = useNavigation();
+  const foodOptions = useFoodOptions();
+  const [listName, setListName] = useState<'recentOptions' | 'savedOptions'>('recentOptions');
+  const [input, setInput] = useState('');
+  const query = useDeferredValue(input.trim());
+
+  const result = useMemo(
+    () => (query === '' ? undefined : searchFoods({ query, ownItems: foodOptions.ownOptions })),
+    [foodOptions, query],
+  );
+  const options = (
+    result
+      ? [...result.ownMatches, ...result.bundledMatches.map(buildFoodOption)]
+      : foodOptions[listName]
+  ).filter(isOptionAllowed);
+
+  const listRef = useRef<FlashListRef<FoodOption>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listName, query]);
+
+  return (
+    <>
+      <Column gap="sm" style={styles.controls}>
+        <RetryBanner />
+        <TextField
+          isLabelHidden
+          label="Search foods"
+          placeholder="Search foods"
+          icon="search"
+          value={input}
+          onChangeText={setInput}
+          autoFocus={foodOptions.recentOptions.length === 0}
+          autoCorrect={false}
+          selectTextOnFocus
+          enterKeyHint="search"
+          trailing={
+            input !== '' && (
+              <IconButton icon="close" label="Clear search" onPress={() => setInput('')} />
+            )
+          }
+        />
+        {!result && (
+          <Row isWrapping justify="space-between">
+            <ChoiceField
+              isLabelHidden
+              label="List"
+              choices={LIST_CHOICES}
+              value={listName}
+              onChange={setListName}
+            />
+            {accessory}
+          </Row>
+        )}
+        {result?.correctedQuery !== undefined && (
+          <Banner message={`Showing results for “${result.correctedQuery}”`} />
+        )}
+      </Column>
+      <FlashList
+        ref={listRef}
+        data={options}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderOption(item)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={<EmptyState {...EMPTY_STATES[result ? 'matches' : listName]} />}
+        ListFooterComponent={
+          <Column gap="md" style={styles.controls}>
+            <Button
+              variant="secondary"
+              label="Create food"
+              onPress={() => navigate('CustomFoodEditor', { initialName: query })}
+            />
+            <Caption align="center">
+              Estimates based on the USDA National Nutrient Database, Release 28.
+            </Caption>
+          </Column>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

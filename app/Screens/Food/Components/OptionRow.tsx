@@ -1,0 +1,30 @@
+import { ListRow, type ListRowProps } from '@Components/ListRow';
+import { SPACING } from '@Constants/Theme';
+import type { FoodOption } from '@Domain/Food/foodOptions';
+import { formatCount, joinDetails } from '@Utils/text';
+import { StyleSheet, View } from 'react-native';
+
+import { useFoodFormatters } from '../hooks/useFoodFormatters';
+
+interface OptionRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+  option: FoodOption;
+}
+
+export function OptionRow({ option, ...rowProps }: OptionRowProps): React.ReactNode {
+  const { describeAmount, formatKcal } = useFoodFormatters();
+  const { name, portion, mealItems } = option;
+  const subtitle = joinDetails(
+    formatKcal(portion.nutrients.kcal),
+    mealItems ? formatCount(mealItems.length, 'food') : describeAmount(portion),
+  );
+
+  return (
+    <View style={styles.row}>
+      <ListRow title={name} subtitle={subtitle} {...rowProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,52 @@
+import { AppText } from '@Components/AppText';
+import { ChoiceField } from '@Components/Fields/ChoiceField';
+import { TextField } from '@Components/Fields/TextField';
+import type { Serving } from '@Domain/Food/foodItem';
+import type { FoodLog, LogTarget } from '@Domain/Food/foodLog';
+import { servingFormSchema } from '@Domain/Food/logForms';
+import type { Portion } from '@Domain/Food/portion';
+import { parsePortionValues, toPortionValues } from '@Domain/Food/portionField';
+import { useZodForm } from '@Hooks/useZodForm';
+import { useController } from 'react-hook-form';
+
+import { useFoodFormatters } from '../hooks/useFoodFormatters';
+import { bindPortionControls } from '../portionControls';
+import { LogForm } from './LogForm';
+import { NutrientCard } from './NutrientCard';
+
+interface ServingFormProps {
+  portion: Portion;
+  servings: Serving[];
+  target: LogTarget;
+  editedEntry?: FoodLog;
+}
+
+export function ServingForm({
+  portion,
+  servings,
+  target: { date, slot },
+  editedEntry,
+}: ServingFormProps): React.ReactNode {
+  const { describeAmount } = useFoodFormatters();
+  const item = toPortionValues(portion, servings);
+  const form = useZodForm(servingFormSchema, { date, slot, item });
+  const { field, fieldState } = useController({ control: form.control, name: 'item' });
+  const { amountProps, unitProps } = bindPortionControls(field.value, field.onChange);
+  const enteredPortion = parsePortionValues(field.value).portion;
+
+  return (
+    <LogForm title="Choose amount" form={form} editedEntry={editedEntry}>
+      <AppText variant="heading">{portion.name}</AppText>
+      <NutrientCard
+        nutrients={enteredPortion?.nutrients}
+        caption={enteredPortion && describeAmount(enteredPortion)}
+      />
+      <TextField
+        {...amountProps}
+        label={unitProps ? 'Amount' : 'Servings'}
+        error={fieldState.error?.message}
+      />
+      {unitProps && <ChoiceField {...unitProps} label="Unit" />}
+    </LogForm>
+  );
+}

@@ -1,0 +1,69 @@
+import { Button } from '@Components/Button';
+import { Caption } from '@Components/Caption';
+import { FormNumberField, FormTextField } from '@Components/Fields/FormFields';
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { dishContentSchema } from '@Domain/Food/dishForm';
+import { getServingGrams, getServingNutrients } from '@Domain/Food/recipe';
+import type { ScreenProps } from '@Types/routes';
+import { joinDetails } from '@Utils/text';
+import { useWatch } from 'react-hook-form';
+
+import { DishItemFields } from './Components/DishItemFields';
+import { NutrientCard } from './Components/NutrientCard';
+import { useDishForm } from './hooks/useDishForm';
+import { useFoodFormatters } from './hooks/useFoodFormatters';
+
+const NAME_PLACEHOLDERS = { meal: 'Night shift lunch box', recipe: 'Chicken curry' };
+
+/** Edits a saved meal or a recipe, which differ only in the recipe's yield. */
+export function DishEditorScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'DishEditor'>): React.ReactNode {
+  const { kind } = params;
+  const isNew = params.dishId === undefined;
+  const isRecipe = kind === 'recipe';
+  const { formatGrams } = useFoodFormatters();
+  const { form, saveDish, deleteDish } = useDishForm(params);
+  const { control } = form;
+  const content = dishContentSchema.safeParse(useWatch({ control })).data;
+
+  return (
+    <Screen
+      title={isNew ? `New ${kind}` : `Edit ${kind}`}
+      headerActions={
+        !isNew && <IconButton icon="trash-outline" label={`Delete ${kind}`} onPress={deleteDish} />
+      }
+      footer={<Button label={`Save ${kind}`} onPress={saveDish} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder={NAME_PLACEHOLDERS[kind]}
+        autoFocus={isNew}
+      />
+      {isRecipe && (
+        <FormNumberField
+          control={control}
+          name="yieldServings"
+          label="Servings it makes"
+          inputMode="numeric"
+        />
+      )}
+      <DishItemFields
+        control={control}
+        onAdd={() => navigation.navigate('IngredientSearch', { kind })}
+      />
+      <NutrientCard
+        nutrients={content && getServingNutrients(content)}
+        caption={joinDetails(
+          '1 serving',
+          isRecipe && content && formatGrams(getServingGrams(content)),
+        )}
+      />
+      {!isNew && <Caption>Changes here don’t affect what you’ve already logged.</Caption>}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Caption } from '@Components/Caption';
+import { Icon } from '@Components/Icon';
+import { IconButton } from '@Components/IconButton';
+import { Column, Row } from '@Components/Layout';
+import { Screen } from '@Components/Screen';
+import { SPACING } from '@Constants/Theme';
+import { getSlotName, MEAL_SLOT_LABELS } from '@Domain/Food/foodLog';
+import { type FoodOption, getOptionId } from '@Domain/Food/foodOptions';
+import { sumNutrients } from '@Domain/Food/nutrients';
+import { useCommitChanges } from '@Hooks/useCommitChanges';
+import { useFormatters } from '@Hooks/useDeviceState';
+import type { ScreenProps } from '@Types/routes';
+import { formatCount, joinDetails } from '@Utils/text';
+import { isSubset } from 'es-toolkit';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceChip } from './Components/ChoiceChip';
+import { FoodPicker } from './Components/FoodPicker';
+import { OptionRow } from './Components/OptionRow';
+import { useBuildFoodSaves } from './hooks/useBuildFoodSaves';
+import { useDefaultSlot } from './hooks/useDefaultSlot';
+import { useFoodEntries } from './hooks/useFoodEntries';
+import { useFoodFormatters } from './hooks/useFoodFormatters';
+import { SLOT_CHOICES } from './slotChoices';
+
+/** Stays open after each addition, so that a whole meal is logged in one visit. */
+export function FoodSearchScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'FoodSearch'>): React.ReactNode {
+  const { formatDate } = useFormatters();
+  const { formatKcal } = useFoodFormatters();
+  const commitChanges = useCommitChanges();
+  const buildFoodSaves = useBuildFoodSaves();
+  const defaultSlot = useDefaultSlot();
+  const [slot, setSlot] = useState(params.slot ?? defaultSlot);
+  const target = { date: params.date, slot };
+  const entries = useFoodEntries(target);
+  const totalText = joinDetails(
+    formatCount(entries.length, 'food'),
+    formatKcal(sumNutrients(entries).kcal),
+  );
+
+  const renderOption = (option: FoodOption): React.ReactElement => {
+    const portions = option.mealItems ?? [option.portion];
+    const isLogged = isSubset(entries.map(getOptionId), portions.map(getOptionId));
+    return (
+      <OptionRow
+        option={option}
+        onPress={() => navigation.navigate('FoodServing', { ...target, optionId: option.id })}
+        trailing={
+          <>
+            {isLogged && <Icon name="checkmark" color="successText" />}
+            <IconButton
+              icon="add-circle"
+              color="accentText"
+              label={isLogged ? `Add ${option.name} again` : `Add ${option.name}`}
+              onPress={() =>
+                commitChanges(buildFoodSaves(portions, target), `Added to ${getSlotName(slot)}`)
+              }
+            />
+          </>
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title="Add food"
+      isScrollable={false}
+      headerActions={
+        <View style={styles.slot}>
+          <ChoiceChip label="Meal" choices={SLOT_CHOICES} value={slot} onChange={setSlot} />
+        </View>
+      }
+      footer={
+        <Row>
+          <Column isFlexible>
+            <AppText variant="bodyStrong">
+              {entries.length === 0 ? 'Nothing logged' : totalText}
+            </AppText>
+            <Caption>
+              {joinDetails(MEAL_SLOT_LABELS[slot], formatDate(target.date, 'short'))}
+            </Caption>
+          </Column>
+          <View style={styles.done}>
+            <Button label="Done" onPress={navigation.goBack} />
+          </View>
+        </Row>
+      }
+    >
+      <FoodPicker
+        renderOption={renderOption}
+        accessory={
+          <Button
+            variant="text"
+            label="Quick add"
+            onPress={() => navigation.navigate('QuickAdd', target)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { marginRight: SPACING.md }, done: { minWidth: 120 } });

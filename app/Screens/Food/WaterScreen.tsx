@@ -1,0 +1,62 @@
+import { Button } from '@Components/Button';
+import { FormNumberField } from '@Components/Fields/FormFields';
+import { IconButton } from '@Components/IconButton';
+import { ListRow } from '@Components/ListRow';
+import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
+import { VOLUME_UNITS, type WaterLog } from '@Domain/Food/water';
+import { createWaterFormSchema } from '@Domain/Food/waterForm';
+import { useCommitChanges } from '@Hooks/useCommitChanges';
+import { useFormatters } from '@Hooks/useDeviceState';
+import { useEditorScreen } from '@Hooks/useEditorScreen';
+import { usePreferences } from '@Hooks/usePreferences';
+import { useZodForm } from '@Hooks/useZodForm';
+import { waterLogCollection } from '@Services/Storage/collections/foodCollections';
+import { buildDeletes } from '@Stores/recordChanges';
+import type { ScreenProps } from '@Types/routes';
+import { joinDetails } from '@Utils/text';
+
+import { WaterCard } from './Components/WaterCard';
+import { useWaterDay } from './hooks/useWaterDay';
+
+export function WaterScreen({ route }: ScreenProps<'Water'>): React.ReactNode {
+  const { date } = route.params;
+  const { formatDate } = useFormatters();
+  const { volumeUnit } = usePreferences();
+  const commitChanges = useCommitChanges();
+  const form = useZodForm(createWaterFormSchema(volumeUnit), { volume: '' });
+  const { commitAndClose } = useEditorScreen(form.formState.isDirty);
+  const { entries, formatMilliliters, addWater } = useWaterDay(date, commitAndClose);
+
+  const renderEntry = (entry: WaterLog): React.ReactNode => (
+    <ListRow
+      key={entry.id}
+      icon="water-outline"
+      title={formatMilliliters(entry.ml)}
+      trailing={
+        <IconButton
+          icon="trash-outline"
+          color="secondaryText"
+          label={`Delete ${formatMilliliters(entry.ml)}`}
+          onPress={() => commitChanges(buildDeletes(waterLogCollection, [entry]), 'Water deleted')}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={joinDetails('Water', formatDate(date, 'short'))}
+      footer={<Button label="Add water" onPress={form.handleSubmit(({ ml }) => addWater(ml))} />}
+    >
+      <WaterCard date={date} />
+      <FormNumberField
+        control={form.control}
+        name="volume"
+        label="Another amount"
+        suffix={VOLUME_UNITS[volumeUnit].label}
+      />
+      {entries.length > 0 && <Section title="Logged">{entries.map(renderEntry)}</Section>}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useServices } from '@Contexts/ServicesContext';
+import { dishFormSchema } from '@Domain/Food/dishForm';
+import { listServings, refreshPortion } from '@Domain/Food/foodOptions';
+import type { Portion } from '@Domain/Food/portion';
+import { type PortionValues, toPortionValues } from '@Domain/Food/portionField';
+import { useEditorScreen } from '@Hooks/useEditorScreen';
+import { useRecords } from '@Hooks/useRecords';
+import { useZodForm, type ZodForm } from '@Hooks/useZodForm';
+import {
+  recipeCollection,
+  savedMealCollection,
+} from '@Services/Storage/collections/foodCollections';
+import { buildDeletes, buildSaves } from '@Stores/recordChanges';
+import type { StackParams } from '@Types/routes';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useFoodEntries } from './useFoodEntries';
+import { useFoodOptions } from './useFoodOptions';
+
+const DEFAULT_YIELD_SERVINGS = { meal: 1, recipe: 4 };
+const KIND_LABELS = { meal: 'Meal', recipe: 'Recipe' };
+
+interface DishFormState {
+  form: ZodForm<typeof dishFormSchema>;
+  saveDish(): void;
+  deleteDish(): void;
+}
+
+export function useDishForm(params: StackParams['DishEditor']): DishFormState {
+  const { kind, dishId, source, addedItem } = params;
+  const { generateId } = useServices();
+  const [id] = useState(() => dishId ?? generateId());
+  const recipe = useRecords(recipeCollection).getById(id);
+  const meal = useRecords(savedMealCollection).getById(id);
+  const dish = recipe ?? meal;
+  const sourceEntries = useFoodEntries(source);
+  const { savedOptionsById, findOption } = useFoodOptions();
+
+  const toItemValues = (portion: Portion): PortionValues =>
+    toPortionValues(
+      refreshPortion(portion, savedOptionsById),
+      listServings(portion, savedOptionsById),
+    );
+  const form = useZodForm(dishFormSchema, {
+    kind,
+    name: dish?.name ?? '',
+    items: (dish?.items ?? sourceEntries).map(toItemValues),
+    yieldServings: String(recipe?.yieldServings ?? DEFAULT_YIELD_SERVINGS[kind]),
+  });
+  const { isDirty, isSubmitted } = form.formState;
+  const { commitAndClose } = useEditorScreen(isDirty);
+
+  const appendItem = useEffectEvent((optionId: string) => {
+    const option = findOption(optionId);
+    if (!option) return;
+    const items = [...form.getValues('items'), toItemValues(option.portion)];
+    form.setValue('items', items, { shouldDirty: true, shouldValidate: isSubmitted });
+  });
+  useEffect(() => {
+    if (addedItem) appendItem(addedItem.optionId);
+  }, [addedItem]);
+
+  return {
+    form,
+    saveDish: form.handleSubmit(({ name, items, yieldServings }) =>
+      commitAndClose(
+        kind === 'recipe'
+          ? buildSaves(recipeCollection, [{ id, name, items, yieldServings }])
+          : buildSaves(savedMealCollection, [{ id, name, items }]),
+        `${KIND_LABELS[kind]} saved`,
+      ),
+    ),
+    deleteDish: () =>
+      commitAndClose(
+        buildDeletes(kind === 'recipe' ? recipeCollection : savedMealCollection, [{ id }]),
+        `${KIND_LABELS[kind]} deleted`,
+      ),
+  };
+}

@@ -1,0 +1,13 @@
+import { useDeviceStateStore } from '@Contexts/DeviceStateProvider';
+import { getFoodDate } from '@Domain/Food/foodDate';
+import { useToday } from '@Hooks/useDeviceState';
+import { useNearbyShifts } from '@Hooks/useNearbyShifts';
+import type { IsoDate } from '@Utils/dates';
+import { useStore } from 'zustand';
+
+/** Returns the shift-aware date, and re-renders when it changes instead of every minute. */
+export function useFoodDate(): IsoDate {
+  const today = useToday();
+  const shifts = useNearbyShifts({ startDate: today, endDate: today });
+  return useStore(useDeviceStateStore(), ({ now }) => getFoodDate(now, shifts));
+}

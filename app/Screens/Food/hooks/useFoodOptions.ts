@@ -1,0 +1,59 @@
+import { useStores } from '@Contexts/StoresProvider';
+import {
+  buildSavedOptions,
+  findBundledOption,
+  type FoodOption,
+  listRecentOptions,
+  type OptionsById,
+} from '@Domain/Food/foodOptions';
+import { useRecords } from '@Hooks/useRecords';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  customFoodCollection,
+  foodLogCollection,
+  recipeCollection,
+  savedMealCollection,
+} from '@Services/Storage/collections/foodCollections';
+import { unionBy } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+
+const RECENT_DATE_COUNT = 30;
+
+interface FoodOptions {
+  recentOptions: FoodOption[];
+  /** Custom foods, meals and recipes, by name. */
+  savedOptions: FoodOption[];
+  savedOptionsById: OptionsById;
+  /** The recent options, then the other saved ones. */
+  ownOptions: FoodOption[];
+  /** Loads the food table unless `optionId` is in `ownOptions`. */
+  findOption(optionId: string): FoodOption | undefined;
+}
+
+export function useFoodOptions(): FoodOptions {
+  const stores = useStores();
+  const customFoods = useRecords(customFoodCollection);
+  const recipes = useRecords(recipeCollection);
+  const meals = useRecords(savedMealCollection);
+
+  // Updated on focus, not on each write, so that rows keep their order while several are logged.
+  const [entries, setEntries] = useState(() => stores.getReader(foodLogCollection));
+  useFocusEffect(useCallback(() => setEntries(stores.getReader(foodLogCollection)), [stores]));
+
+  return useMemo(() => {
+    const savedOptionsById = buildSavedOptions({
+      customFoods: customFoods.listAll(),
+      recipes: recipes.listAll(),
+      meals: meals.listAll(),
+    });
+    const savedOptions = [...savedOptionsById.values()].sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
+    const recentEntries = entries.listDates().slice(-RECENT_DATE_COUNT).flatMap(entries.listOnDate);
+    const recentOptions = listRecentOptions(recentEntries, savedOptionsById);
+    const ownOptions = unionBy(recentOptions, savedOptions, ({ id }) => id);
+    const findOption = (optionId: string): FoodOption | undefined =>
+      ownOptions.find(({ id }) => id === optionId) ?? findBundledOption(optionId);
+    return { recentOptions, savedOptions, savedOptionsById, ownOptions, findOption };
+  }, [customFoods, entries, meals, recipes]);
+}

@@ -1,0 +1,37 @@
+import type { ChoiceFieldProps } from '@Components/Fields/ChoiceField';
+import { GRAMS_INDEX, type PortionValues, selectServing } from '@Domain/Food/portionField';
+import type { TextInputProps } from 'react-native';
+
+import { getUnitName } from './hooks/useFoodFormatters';
+
+interface PortionControls {
+  amountProps: TextInputProps;
+  /** Absent for a portion without a weight. */
+  unitProps?: Omit<ChoiceFieldProps<number>, 'label'>;
+}
+
+/** Returns the props of the amount field and the unit choice that edit `values`. */
+export function bindPortionControls(
+  values: PortionValues,
+  onChange: (values: PortionValues) => void,
+): PortionControls {
+  const amountProps: TextInputProps = {
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+    value: values.amount,
+    onChangeText: (amount) => onChange({ ...values, amount, isAmountTyped: true }),
+  };
+  if (values.portion.grams === undefined) return { amountProps };
+
+  return {
+    amountProps,
+    unitProps: {
+      choices: [
+        { value: GRAMS_INDEX, label: 'grams' },
+        ...values.servings.map(({ label }, index) => ({ value: index, label: getUnitName(label) })),
+      ],
+      value: values.servingIndex,
+      onChange: (servingIndex) => onChange(selectServing(values, servingIndex)),
+    },
+  };
+}
