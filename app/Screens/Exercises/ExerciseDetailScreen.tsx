@@ -3,10 +3,10 @@ import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { IconButton } from '@Components/IconButton';
 import { Column } from '@Components/Layout';
+import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import type { CustomExercise } from '@Domain/Workouts/Exercises/customExercise';
-import { listSimilarExercises } from '@Domain/Workouts/Exercises/listSimilarExercises';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
 import { useExercises } from '@Hooks/useExercises';
 import { useRecords } from '@Hooks/useRecords';
@@ -18,6 +18,7 @@ import { ExerciseCues } from './Components/ExerciseCues';
 import { ExerciseFacts } from './Components/ExerciseFacts';
 import { ExercisePreview } from './Components/ExercisePreview';
 import { ExerciseRow } from './Components/ExerciseRow';
+import { useSimilarExercises } from './hooks/useSimilarExercises';
 
 const MAX_SIMILAR_COUNT = 4;
 
@@ -26,12 +27,12 @@ export function ExerciseDetailScreen({
   route,
 }: ScreenProps<'ExerciseDetail'>): React.ReactNode {
   const { exerciseId } = route.params;
-  const { exercises, getExercise } = useExercises();
+  const { getExercise } = useExercises();
   const customExercise = useRecords(customExerciseCollection).getById(exerciseId);
   const { commitAndClose } = useEditorScreen(false);
 
   const exercise = getExercise(exerciseId);
-  const similarExercises = listSimilarExercises(exercise, exercises).slice(0, MAX_SIMILAR_COUNT);
+  const similarExercises = useSimilarExercises(exerciseId).slice(0, MAX_SIMILAR_COUNT);
   const isEditable = customExercise?.isArchived === false;
 
   const archiveExercise = (record: CustomExercise): void =>
@@ -59,6 +60,11 @@ export function ExerciseDetailScreen({
       <ExercisePreview exercise={exercise} />
       <ExerciseCues cues={exercise.cues} />
       <ExerciseFacts exercise={exercise} />
+      <ListRow
+        icon="trending-up-outline"
+        title="Your progress"
+        onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
+      />
       {similarExercises.length > 0 && (
         <Section title="Similar exercises">
           <Column>
@@ -79,7 +85,7 @@ export function ExerciseDetailScreen({
           onPress={() => archiveExercise(customExercise)}
         />
       )}
-      <Caption align="center">General guidance, not medical advice. Stop if it hurts.</Caption>
+      <Caption align="center">Not medical advice. Stop if anything hurts.</Caption>
     </Screen>
   );
 }

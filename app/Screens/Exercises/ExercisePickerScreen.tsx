@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { ExerciseBrowser } from './Components/ExerciseBrowser';
 import { ExerciseRow } from './Components/ExerciseRow';
 import { emitPickedExercises } from './hooks/useExercisePicker';
+import { useSimilarExercises } from './hooks/useSimilarExercises';
 
 export function ExercisePickerScreen({
   navigation,
@@ -19,7 +20,8 @@ export function ExercisePickerScreen({
 }: ScreenProps<'ExercisePicker'>): React.ReactNode {
   const { requestId, replacedExerciseId } = route.params;
   const { generateId } = useServices();
-  const { exercises, getExercise } = useExercises();
+  const { exercises } = useExercises();
+  const similarExercises = useSimilarExercises(replacedExerciseId);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selectedExercises = selectedIds.flatMap(
     (id) => exercises.find((item) => item.id === id) ?? [],
@@ -73,7 +75,8 @@ export function ExercisePickerScreen({
       }
     >
       <ExerciseBrowser
-        replacedExercise={isSwap ? getExercise(replacedExerciseId) : undefined}
+        exercises={exercises.filter(({ id }) => id !== replacedExerciseId)}
+        similarExercises={similarExercises}
         renderExercise={renderExercise}
         onCreate={createExercise}
       />

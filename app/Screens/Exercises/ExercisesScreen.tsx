@@ -1,6 +1,7 @@
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { useServices } from '@Contexts/ServicesContext';
+import { useExercises } from '@Hooks/useExercises';
 import type { ScreenProps } from '@Types/routes';
 
 import { ExerciseBrowser } from './Components/ExerciseBrowser';
@@ -8,6 +9,7 @@ import { ExerciseRow } from './Components/ExerciseRow';
 
 export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React.ReactNode {
   const { generateId } = useServices();
+  const { exercises } = useExercises();
   const createExercise = (initialName?: string): void =>
     navigation.navigate('ExerciseEditor', { exerciseId: generateId(), initialName });
 
@@ -18,6 +20,7 @@ export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React
       headerActions={<IconButton icon="add" label="New exercise" onPress={createExercise} />}
     >
       <ExerciseBrowser
+        exercises={exercises}
         onCreate={createExercise}
         renderExercise={(exercise) => (
           <ExerciseRow

@@ -1,6 +1,5 @@
 import { type Exercise, MUSCLE_LABELS, muscleSchema } from '@Domain/Workouts/exercise';
-import { listSimilarExercises } from '@Domain/Workouts/Exercises/listSimilarExercises';
-import { difference, partition } from 'es-toolkit';
+import { differenceBy, intersectionBy, partition } from 'es-toolkit';
 
 /** A section title or an exercise. */
 export type ExerciseListItem = string | Exercise;
@@ -9,21 +8,21 @@ function buildSection(title: string, exercises: Exercise[]): ExerciseListItem[] 
   return exercises.length > 0 ? [title, ...exercises] : [];
 }
 
-/** Lists each exercise once: those similar to `replacedExercise`, custom ones, then by muscle. */
+/** Lists each of `exercises` once: the similar ones, the custom ones, then the rest by muscle. */
 export function buildListItems(
   exercises: Exercise[],
-  replacedExercise?: Exercise,
+  similarExercises: Exercise[],
 ): ExerciseListItem[] {
-  const similarExercises = replacedExercise
-    ? listSimilarExercises(replacedExercise, exercises)
-    : [];
   const [customExercises, bundledExercises] = partition(
-    difference(exercises, similarExercises),
+    differenceBy(exercises, similarExercises, ({ id }) => id),
     ({ pattern }) => pattern === 'other',
   );
 
   return [
-    ...buildSection('Similar exercises', similarExercises),
+    ...buildSection(
+      'Similar exercises',
+      intersectionBy(similarExercises, exercises, ({ id }) => id),
+    ),
     ...buildSection('Your exercises', customExercises),
     ...muscleSchema.options.flatMap((muscle) =>
       buildSection(

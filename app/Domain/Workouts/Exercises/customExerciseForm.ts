@@ -27,11 +27,11 @@ export type CustomExerciseFormSchema = typeof formSchema;
 export function createCustomExerciseFormSchema(
   existingNames: readonly string[],
 ): CustomExerciseFormSchema {
-  return formSchema.refine(
-    ({ name }) => !existingNames.map(normalizeText).includes(normalizeText(name)),
-    {
-      path: ['name'],
-      message: 'There is already an exercise with this name.',
-    },
-  );
+  const reservedNames = new Set(existingNames.map(normalizeText));
+  return formSchema.extend({
+    name: formSchema.shape.name.refine(
+      (name) => !reservedNames.has(normalizeText(name)),
+      'There is already an exercise with this name.',
+    ),
+  });
 }

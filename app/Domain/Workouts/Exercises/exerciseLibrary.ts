@@ -3,7 +3,7 @@ import { BUNDLED_EXERCISES } from './bundledExercises';
 import { createCustomExercise, type CustomExercise, toExercise } from './customExercise';
 
 export interface ExerciseLibrary {
-  /** The bundled exercises in catalog order, then the custom ones that are not archived. */
+  /** The bundled exercises in catalog order, then the unarchived custom ones by name. */
   exercises: Exercise[];
   /** Finds archived exercises too, and returns a neutral exercise for an unknown id. */
   getExercise(exerciseId: string): Exercise;
@@ -12,7 +12,9 @@ export interface ExerciseLibrary {
 export function createExerciseLibrary(customExercises: readonly CustomExercise[]): ExerciseLibrary {
   const allExercises = [...BUNDLED_EXERCISES, ...customExercises.map(toExercise)];
   const exercisesById = new Map(allExercises.map((exercise) => [exercise.id, exercise]));
-  const activeCustomExercises = customExercises.filter(({ isArchived }) => !isArchived);
+  const activeCustomExercises = customExercises
+    .filter(({ isArchived }) => !isArchived)
+    .sort((first, second) => first.name.localeCompare(second.name));
 
   return {
     exercises: [...BUNDLED_EXERCISES, ...activeCustomExercises.map(toExercise)],

@@ -1,4 +1,4 @@
-import { deburr, union } from 'es-toolkit';
+import { deburr, uniq } from 'es-toolkit';
 import Fuse from 'fuse.js';
 
 import {
@@ -11,11 +11,11 @@ import {
   MUSCLE_LABELS,
 } from '../exercise';
 
-const MAX_TYPO_SCORE = 0.25;
+const MAX_TYPO_SCORE = 0.2;
 
 /** Gym shorthand, and the catalog's wording for it. */
 const SYNONYMS: [RegExp, string][] = [
-  [/\bdbs?\b/, 'dumbbell'],
+  [/\b(db|dumbell)s?\b/, 'dumbbell'],
   [/\bbb\b/, 'barbell'],
   [/\bkb\b/, 'kettlebell'],
   [/\brdls?\b/, 'romanian deadlift'],
@@ -52,14 +52,15 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-function removePluralSuffix(term: string): string {
-  return term.replace(/^(.{3,}?)e?s$/, '$1');
+/** Removes spaces and a plural suffix: "push ups" becomes "pushup". */
+function getStem(term: string): string {
+  return term.replaceAll(' ', '').replace(/^(.{3,}?)e?s$/, '$1');
 }
 
 /** Whether `term` starts at a word of `text`. It may span words: "pushup" is in "Knee push-up". */
 function containsTerm(text: string, term: string): boolean {
   const words = normalizeText(text).split(' ');
-  const stem = removePluralSuffix(term);
+  const stem = getStem(term);
   return words.some((_, index) => words.slice(index).join('').startsWith(stem));
 }
 
@@ -86,8 +87,8 @@ export function filterExercises(
 }
 
 /**
- * Returns the names that contain `query`, shortest first, then the exercises that have each of its
- * words in their name, muscle, equipment or pattern. With neither, returns similar spellings.
+ * Returns the exact name, the names that contain `query`, then the exercises that have each of its
+ * words in their name, muscle, equipment or pattern. With none, returns similar spellings.
  */
 export function searchExercises(exercises: readonly Exercise[], query: string): Exercise[] {
   const phrase = SYNONYMS.reduce(
@@ -96,13 +97,14 @@ export function searchExercises(exercises: readonly Exercise[], query: string): 
   );
   const terms = phrase.split(' ');
 
-  const nameMatches = exercises
-    .filter(({ name }) => containsTerm(name, terms.join('')))
-    .sort((first, second) => first.name.length - second.name.length);
+  const nameMatches = exercises.filter(({ name }) => containsTerm(name, phrase));
+  const exactMatches = nameMatches.filter(
+    ({ name }) => getStem(normalizeText(name)) === getStem(phrase),
+  );
   const keywordMatches = exercises.filter((exercise) =>
     terms.every((term) => containsTerm(getSearchText(exercise), term)),
   );
-  const matches = union(nameMatches, keywordMatches);
+  const matches = uniq([...exactMatches, ...nameMatches, ...keywordMatches]);
   if (matches.length > 0) return matches;
 
   return new Fuse(exercises, { keys: ['name'], threshold: MAX_TYPO_SCORE, ignoreLocation: true })

@@ -17,7 +17,6 @@ import {
   filterExercises,
   searchExercises,
 } from '@Domain/Workouts/Exercises/searchExercises';
-import { useExercises } from '@Hooks/useExercises';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,26 +25,27 @@ import { buildListItems, type ExerciseListItem } from '../exerciseListItems';
 import { FilterChip } from './FilterChip';
 
 interface ExerciseBrowserProps {
-  /** Left out of the list, which starts with the exercises similar to it. */
-  replacedExercise?: Exercise;
+  exercises: Exercise[];
+  /** The members of `exercises` that are listed first. */
+  similarExercises?: Exercise[];
   renderExercise(exercise: Exercise): React.ReactElement;
   onCreate(initialName: string): void;
 }
 
 /** The search field, filters and results that the library and the picker share. */
 export function ExerciseBrowser({
-  replacedExercise,
+  exercises,
+  similarExercises = [],
   renderExercise,
   onCreate,
 }: ExerciseBrowserProps): React.ReactNode {
-  const exercises = useExercises().exercises.filter(({ id }) => id !== replacedExercise?.id);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<ExerciseFilters>({});
   const hasFilters = Object.values(filters).some(Boolean);
 
   const items =
     query.trim() === ''
-      ? buildListItems(filterExercises(exercises, filters), replacedExercise)
+      ? buildListItems(filterExercises(exercises, filters), similarExercises)
       : filterExercises(searchExercises(exercises, query), filters);
 
   const renderItem = ({ item }: { item: ExerciseListItem }): React.ReactElement =>

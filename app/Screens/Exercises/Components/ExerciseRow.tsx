@@ -4,10 +4,10 @@ import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Column } from '@Components/Layout';
 import { Touchable } from '@Components/Touchable';
-import { ACCENT_COLOR, SPACING } from '@Constants/Theme';
+import { ACCENT_COLOR, RADIUS, SPACING } from '@Constants/Theme';
 import { type Exercise, MUSCLE_LABELS } from '@Domain/Workouts/exercise';
 import { joinDetails } from '@Utils/text';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatEquipment } from '../exerciseText';
 import { ExerciseThumbnail } from './ExerciseThumbnail';
@@ -44,7 +44,11 @@ export function ExerciseRow({
           <AppText variant="bodyStrong">{exercise.name}</AppText>
           <Caption>{details}</Caption>
         </Column>
-        {isSelected && <Icon name="checkmark-circle" size={24} color="accentText" />}
+        {isSelected && (
+          <View style={styles.badge}>
+            <Icon name="checkmark" size={18} color="onSolid" />
+          </View>
+        )}
       </Touchable>
       {trailing}
     </Card>
@@ -58,6 +62,14 @@ const styles = StyleSheet.create({
     gap: 0,
     padding: 0,
     marginBottom: SPACING.sm,
+  },
+  badge: {
+    position: 'absolute',
+    top: SPACING.xs,
+    left: SPACING.xs,
+    padding: 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: ACCENT_COLOR,
   },
   content: {
     flex: 1,

@@ -36,7 +36,7 @@ export function FilterChip<Value extends string>({
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <ChoiceField<Value>
+          <ChoiceField
             isLabelHidden
             label={title}
             choices={buildChoices(labels)}
