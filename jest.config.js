@@ -30,7 +30,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),

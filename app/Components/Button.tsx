@@ -44,7 +44,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}

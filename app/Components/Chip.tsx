@@ -36,7 +36,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isSelected && selectedStyle]}
     >
       {color !== undefined &&

@@ -1,6 +1,7 @@
 import { RADIUS, SPACING } from '@Constants/Theme';
 import type { FlashOptions } from '@Hooks/flashMessages';
 import { createThemedStyles } from '@Hooks/useTheme';
+import { useEffect } from 'react';
 import { Pressable } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,12 @@ function FlashCard({ message }: { message: FlashOptions }): React.ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isError = message.type === 'danger';
+
+  // The library's own timer is not cleared on unmount.
+  useEffect(() => {
+    const timer = setTimeout(hideMessage, message.duration);
+    return () => clearTimeout(timer);
+  }, [message]);
 
   const handleUndo = (): void => {
     hideMessage();
@@ -45,7 +52,7 @@ function FlashCard({ message }: { message: FlashOptions }): React.ReactNode {
 }
 
 export function FlashMessageHost(): React.ReactNode {
-  return <FlashMessage position="top" MessageComponent={FlashCard} />;
+  return <FlashMessage position="top" autoHide={false} MessageComponent={FlashCard} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

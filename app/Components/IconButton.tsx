@@ -21,12 +21,7 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): React.ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );

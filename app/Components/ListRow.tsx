@@ -59,7 +59,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable onPress={onPress} style={styles.content}>
           {content}
         </Touchable>
       ) : (

@@ -6,24 +6,25 @@ import { MoreScreen } from '@Screens/More/MoreScreen';
 import { WorkoutsScreen } from '@Screens/Workouts/WorkoutsScreen';
 import type { TabParams } from '@Types/routes';
 
+import { BackgroundTasks } from './Components/BackgroundTasks';
 import { TabBar } from './Components/TabBar';
-import { useLaunchActions } from './hooks/useLaunchActions';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): React.ReactNode {
-  useLaunchActions();
-
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="Calendar" component={CalendarScreen} />
-      <Tabs.Screen name="Workouts" component={WorkoutsScreen} />
-      <Tabs.Screen name="Food" component={FoodScreen} />
-      <Tabs.Screen name="Hours" component={HoursScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Calendar" component={CalendarScreen} />
+        <Tabs.Screen name="Workouts" component={WorkoutsScreen} />
+        <Tabs.Screen name="Food" component={FoodScreen} />
+        <Tabs.Screen name="Hours" component={HoursScreen} />
+        <Tabs.Screen name="More" component={MoreScreen} />
+      </Tabs.Navigator>
+      <BackgroundTasks />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { CopyWeekScreen } from '@Screens/Patterns/CopyWeekScreen';
 import { PatternBuilderScreen } from '@Screens/Patterns/PatternBuilderScreen';
 import { PatternEditorScreen } from '@Screens/Patterns/PatternEditorScreen';
 import { PatternsScreen } from '@Screens/Patterns/PatternsScreen';
+import { RemindersScreen } from '@Screens/Reminders/RemindersScreen';
 import { ShiftEditorScreen } from '@Screens/Shifts/ShiftEditorScreen';
 import { WorkplaceEditorScreen } from '@Screens/Workplaces/WorkplaceEditorScreen';
 import { WorkplacesScreen } from '@Screens/Workplaces/WorkplacesScreen';
@@ -23,5 +24,6 @@ export const scheduleScreens = (
     <Stack.Screen name="PatternBuilder" component={PatternBuilderScreen} />
     <Stack.Screen name="PatternEditor" component={PatternEditorScreen} />
     <Stack.Screen name="CalendarExport" component={CalendarExportScreen} />
+    <Stack.Screen name="Reminders" component={RemindersScreen} />
   </>
 );

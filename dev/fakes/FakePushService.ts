@@ -1,9 +1,10 @@
-import type { PushMessage, PushService, ScheduledMessage } from '@Services/Push/PushService';
+import type { Reminder } from '@Domain/Schedule/planReminders';
+import type { PushMessage, PushService } from '@Services/Push/PushService';
 
 /** Records what is scheduled, and emits test messages. */
 export class FakePushService implements PushService {
   isPermissionGranted = true;
-  scheduledMessages: ScheduledMessage[] = [];
+  scheduledMessages: Reminder[] = [];
   private readonly listeners = new Set<(message: PushMessage) => void>();
 
   async register(): Promise<boolean> {
@@ -15,7 +16,7 @@ export class FakePushService implements PushService {
     return () => this.listeners.delete(listener);
   }
 
-  async schedule(messages: ScheduledMessage[]): Promise<void> {
+  async schedule(messages: Reminder[]): Promise<void> {
     this.scheduledMessages = messages;
   }
 

@@ -1,7 +1,6 @@
 import { format } from 'node:util';
 
-import { act, configure } from '@testing-library/react-native';
-import { hideMessage } from 'react-native-flash-message';
+import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -15,9 +14,6 @@ for (const level of ['warn', 'error'] as const) {
     if (!LIBRARY_MESSAGES.test(format(...values))) printMessage(...values);
   };
 }
-
-// A flash message's timer outlives its component.
-afterEach(() => act(async () => hideMessage()));
 
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native-worklets', () => ({

@@ -2,7 +2,9 @@ import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { type CalendarEvent, EVENT_TYPES, isTimedEvent } from '@Domain/Schedule/calendarEvent';
 import { SHIFT_KINDS, type ShiftDraft } from '@Domain/Schedule/shift';
 import type { Workplace } from '@Domain/Schedule/workplace';
+import type { Session } from '@Domain/Workouts/session';
 import type { IconName } from '@Types/icons';
+import { getDatePart, toClockMinutes } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import { getClockInterval, type Interval } from '@Utils/intervals';
 import { groupBy, sortBy } from 'es-toolkit';
@@ -43,6 +45,18 @@ export function buildEventBlock(event: CalendarEvent): CalendarBlock {
     title: event.title,
     description: event.title,
     interval: isTimedEvent(event) ? getClockInterval(event) : undefined,
+  };
+}
+
+export function buildSessionBlock({ title, scheduledAt, durationMinutes }: Session): CalendarBlock {
+  const start = toClockMinutes(scheduledAt);
+  return {
+    date: getDatePart(scheduledAt),
+    color: CATEGORY_COLORS.workout,
+    icon: 'barbell',
+    title,
+    description: `Workout: ${title}`,
+    interval: { start, end: start + durationMinutes },
   };
 }
 

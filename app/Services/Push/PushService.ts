@@ -1,17 +1,6 @@
-import type { IsoDate } from '@Utils/dates';
+import type { Reminder } from '@Domain/Schedule/planReminders';
 
-export interface PushMessage {
-  /** The calendar date to open. */
-  date: IsoDate;
-}
-
-export interface ScheduledMessage extends PushMessage {
-  id: string;
-  title: string;
-  body: string;
-  /** Epoch milliseconds. */
-  triggerAt: number;
-}
+export type PushMessage = Pick<Reminder, 'date'>;
 
 export interface PushService {
   /** Asks for permission to notify and resolves with whether it is granted. */
@@ -19,5 +8,5 @@ export interface PushService {
   /** Reports tapped notifications, including the one that launched the app. */
   onMessage(listener: (message: PushMessage) => void): () => void;
   /** Replaces all pending notifications with `messages`. */
-  schedule(messages: ScheduledMessage[]): Promise<void>;
+  schedule(messages: Reminder[]): Promise<void>;
 }

@@ -1,9 +1,11 @@
 import { Caption } from '@Components/Caption';
 import { Section } from '@Components/Section';
+import { SessionCard } from '@Components/SessionCard';
 import { sortByStart } from '@Domain/Schedule/shift';
 import { findShortRests } from '@Domain/Schedule/shiftQueries';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useRecords } from '@Hooks/useRecords';
+import { useSessions } from '@Hooks/useSessions';
 import { QuickAddPresets } from '@Screens/Shifts/Components/QuickAddPresets';
 import {
   eventCollection,
@@ -20,6 +22,7 @@ export function DayAgenda({ date }: { date: IsoDate }): React.ReactNode {
   const shiftReader = useRecords(shiftCollection);
   const shifts = sortByStart(shiftReader.listOnDate(date));
   const events = sortBy(useRecords(eventCollection).listOnDate(date), [({ start }) => start ?? '']);
+  const sessions = useSessions().listInRange({ startDate: date, endDate: date });
   const shortRests = findShortRests(
     shiftReader.listInRange({ startDate: addDays(date, -2), endDate: date }),
   );
@@ -31,6 +34,9 @@ export function DayAgenda({ date }: { date: IsoDate }): React.ReactNode {
       ))}
       {events.map((event) => (
         <EventCard key={event.id} event={event} />
+      ))}
+      {sessions.map((session) => (
+        <SessionCard key={session.id} session={session} />
       ))}
       {shifts.length === 0 && (
         <>

@@ -1,5 +1,6 @@
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useRecords } from '@Hooks/useRecords';
+import { useSessions } from '@Hooks/useSessions';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import {
   eventCollection,
@@ -8,11 +9,17 @@ import {
 import type { DateRange } from '@Utils/dates';
 import { useMemo } from 'react';
 
-import { buildEventBlock, buildShiftBlock, type CalendarBlock } from '../calendarBlocks';
+import {
+  buildEventBlock,
+  buildSessionBlock,
+  buildShiftBlock,
+  type CalendarBlock,
+} from '../calendarBlocks';
 
 export function useCalendarBlocks({ startDate, endDate }: DateRange): CalendarBlock[] {
   const shifts = useRecords(shiftCollection);
   const events = useRecords(eventCollection);
+  const sessions = useSessions();
   const workplaces = useWorkplaces();
 
   return useMemo(() => {
@@ -22,6 +29,10 @@ export function useCalendarBlocks({ startDate, endDate }: DateRange): CalendarBl
         .listInRange(dateRange)
         .map((shift) => buildShiftBlock(shift, getWorkplace(workplaces, shift.workplaceId))),
       ...events.listInRange(dateRange).map(buildEventBlock),
+      ...sessions
+        .listInRange(dateRange)
+        .filter(({ status }) => status !== 'skipped')
+        .map(buildSessionBlock),
     ];
-  }, [endDate, events, shifts, startDate, workplaces]);
+  }, [endDate, events, sessions, shifts, startDate, workplaces]);
 }

@@ -1,0 +1,50 @@
+import { buildShift } from '@Tests/support/scheduleFactories';
+
+import { inferShiftKind } from './shift';
+import { findNextShift, findShortRests, listShiftPresets } from './shiftQueries';
+
+test.each([
+  ['07:00', 480],
+  ['09:59', 659],
+  ['10:00', undefined],
+])(
+  'after a shift that ends at 23:00, a start at %s has a short rest of %s minutes',
+  (start, expected) => {
+    const shifts = [
+      buildShift({ id: 'next', date: '2027-03-04', start }),
+      buildShift({ start: '15:00', end: '23:00' }),
+    ];
+
+    expect(findShortRests(shifts).get('next')).toBe(expected);
+  },
+);
+
+test('two 24-hour shifts in a row are one stretch of work, not a short rest', () => {
+  const shifts = ['2027-03-03', '2027-03-04'].map((date) =>
+    buildShift({ date, start: '07:00', end: '07:00' }),
+  );
+
+  expect(findShortRests(shifts).size).toBe(0);
+});
+
+test("the next shift is yesterday's night while it lasts", () => {
+  const night = buildShift({ date: '2027-03-02', start: '22:00', end: '06:00' });
+
+  expect(findNextShift([buildShift(), night], '2027-03-03T05:59')).toBe(night);
+});
+
+test('presets list the most frequent shift first', () => {
+  const shifts = [buildShift({ end: '17:20' }), buildShift(), buildShift()];
+
+  expect(listShiftPresets(shifts).map(({ end }) => end)).toEqual(['17:00', '17:20']);
+});
+
+test.each([
+  ['07:00', '19:00', 'day'],
+  ['08:00', '08:00', 'day'],
+  ['16:00', '00:30', 'evening'],
+  ['18:00', '06:00', 'night'],
+  ['00:00', '08:00', 'night'],
+])('%s to %s is a %s shift', (start, end, expected) => {
+  expect(inferShiftKind({ start, end })).toBe(expected);
+});

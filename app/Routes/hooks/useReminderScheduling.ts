@@ -1,0 +1,48 @@
+import { useServices } from '@Contexts/ServicesContext';
+import { MAX_PENDING_REMINDERS, planReminders } from '@Domain/Schedule/planReminders';
+import { showErrorMessage } from '@Hooks/flashMessages';
+import { useFormatters, useToday } from '@Hooks/useDeviceState';
+import { usePreferences } from '@Hooks/usePreferences';
+import { useRecords } from '@Hooks/useRecords';
+import { useSessions } from '@Hooks/useSessions';
+import { useWorkplaces } from '@Hooks/useWorkplaces';
+import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
+import { useEffect } from 'react';
+
+/** Keeps the pending notifications equal to the upcoming shifts and workouts. */
+export function useReminderScheduling(): void {
+  const { clock, push } = useServices();
+  const { shiftReminderMinutes, workoutReminderMinutes } = usePreferences();
+  const shifts = useRecords(shiftCollection);
+  const sessions = useSessions();
+  const workplaces = useWorkplaces();
+  // Also changes with the time zone.
+  const formatters = useFormatters();
+  const today = useToday();
+
+  useEffect(() => {
+    const reminders = planReminders({
+      shifts: shiftReminderMinutes ? shifts.listFromDate(today, MAX_PENDING_REMINDERS) : [],
+      sessions: workoutReminderMinutes ? sessions.listUpcoming(today) : [],
+      workplaces,
+      formatters,
+      shiftReminderMinutes,
+      workoutReminderMinutes,
+      timestamp: clock.getTime(),
+    });
+    push.schedule(reminders).catch((error) => {
+      console.error('push.schedule failed', error);
+      showErrorMessage("Your reminders couldn't be updated.");
+    });
+  }, [
+    clock,
+    formatters,
+    push,
+    sessions,
+    shiftReminderMinutes,
+    shifts,
+    today,
+    workoutReminderMinutes,
+    workplaces,
+  ]);
+}

@@ -1,0 +1,146 @@
+import {
+  patternCollection,
+  shiftCollection,
+} from '@Services/Storage/collections/scheduleCollections';
+import { screen } from '@testing-library/react-native';
+import type { TestServices } from '@Tests/support/createTestServices';
+import { launchApp, listStoredRecords, renderApp } from '@Tests/support/renderApp';
+import { buildEvent, buildScheduleRecords } from '@Tests/support/scheduleFactories';
+import { countActions, fillField, pickValue, pressControl } from '@Tests/support/userActions';
+
+async function openRotation(name: RegExp, records = buildScheduleRecords()) {
+  const services = await renderApp({ records });
+  await pressControl('Use a pattern');
+  await pressControl(name);
+  return services;
+}
+
+async function applyUntil(endDate: string) {
+  await pickValue('Last day', endDate);
+  await pressControl('Preview');
+  await pressControl('Apply pattern');
+}
+
+function listShiftDays(services: TestServices) {
+  return listStoredRecords(services, shiftCollection).map(({ date }) => Number(date.slice(-2)));
+}
+
+test('goes from first launch to a year of a rotation in eight actions', async () => {
+  const services = await launchApp();
+
+  const actionCount = await countActions(async () => {
+    await pressControl('Continue as guest');
+    await pressControl('Use a pattern');
+    await pressControl(/4 on, 4 off/);
+    await pressControl('New workplace');
+    await fillField('Name', 'Depot');
+    await pressControl('Save workplace');
+    await pressControl('Preview');
+    await pressControl('Apply pattern');
+  });
+
+  expect(actionCount).toBe(8);
+  expect(listStoredRecords(services, shiftCollection)).toHaveLength(184);
+});
+
+test('starts on the chosen cycle day', async () => {
+  const services = await openRotation(/4 on, 4 off/);
+
+  await pressControl('Mar 1 is cycle day: increase');
+  await applyUntil('2027-03-09');
+
+  expect(listShiftDays(services)).toEqual([1, 2, 3, 8, 9]);
+});
+
+test('turns a rotation of days into nights with one tap', async () => {
+  const services = await openRotation(/4 on, 4 off/);
+
+  await pressControl('Night');
+  await applyUntil('2027-03-01');
+
+  expect(listStoredRecords(services, shiftCollection)).toMatchObject([
+    { kind: 'night', start: '19:00', end: '07:00' },
+  ]);
+});
+
+test.each([
+  ['2028-03-01', "That's 367 days. Choose up to 366 at a time."],
+  ['2027-02-28', "The last day can't be before the first day."],
+])('the last day %s gets a message', async (endDate, message) => {
+  await openRotation(/Kelly/);
+
+  await pickValue('Last day', endDate);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('an all-off cycle gets a message', async () => {
+  await openRotation(/24\/48/);
+
+  for (const kind of ['Day', 'Evening', 'Night']) await pressControl(`Cycle day 1: ${kind}`);
+
+  expect(screen.getByText('Every day is off. Tap a day to give it a shift.')).toBeOnTheScreen();
+});
+
+test('the preview names the shifts that fall on time off', async () => {
+  await openRotation(
+    /24\/48/,
+    buildScheduleRecords({ events: [buildEvent({ type: 'vacation', date: '2027-03-04' })] }),
+  );
+
+  await pressControl('Preview');
+
+  expect(await screen.findByText('On your time off: Mar 4')).toBeOnTheScreen();
+});
+
+describe('an applied pattern', () => {
+  async function applyEveryThirdDay() {
+    const services = await openRotation(/24\/48/);
+    await applyUntil('2027-03-11');
+    return services;
+  }
+
+  test('is removed whole by Undo', async () => {
+    const services = await applyEveryThirdDay();
+
+    await pressControl('Undo');
+
+    expect([...listShiftDays(services), ...listStoredRecords(services, patternCollection)]).toEqual(
+      [],
+    );
+  });
+
+  test('ends from a date', async () => {
+    const services = await applyEveryThirdDay();
+
+    await pressControl('Shift patterns');
+    await pressControl('End');
+    await pickValue('No more shifts from', '2027-03-07');
+    await pressControl('End pattern');
+
+    expect(listShiftDays(services)).toEqual([1, 4]);
+  });
+
+  test('extends in phase', async () => {
+    const services = await applyEveryThirdDay();
+
+    await pressControl('Shift patterns');
+    await pressControl('Extend');
+    await pickValue('New last day', '2027-03-16');
+    await pressControl('Extend pattern');
+
+    expect(listShiftDays(services)).toEqual([1, 4, 7, 10, 13, 16]);
+  });
+
+  test('is replaced from a date', async () => {
+    const services = await applyEveryThirdDay();
+
+    await pressControl('Shift patterns');
+    await pressControl('Replace');
+    await pressControl(/48\/96/);
+    await pickValue('First day', '2027-03-06');
+    await applyUntil('2027-03-13');
+
+    expect(listShiftDays(services)).toEqual([1, 4, 6, 7, 12, 13]);
+  });
+});

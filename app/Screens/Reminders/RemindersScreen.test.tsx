@@ -1,0 +1,82 @@
+import { BUILT_IN_ROTATIONS } from '@Domain/Schedule/rotations';
+import { buildSessionSaves } from '@Stores/sessionRecords';
+import { act, screen } from '@testing-library/react-native';
+import { getDayName } from '@Tests/support/calendarActions';
+import { renderApp } from '@Tests/support/renderApp';
+import {
+  buildRotationShifts,
+  buildScheduleRecords,
+  buildShift,
+} from '@Tests/support/scheduleFactories';
+import { buildSession } from '@Tests/support/sessionFactories';
+import { openTab, pressControl } from '@Tests/support/userActions';
+import { toTimestamp } from '@Utils/clockTimes';
+
+const records = buildScheduleRecords({
+  shifts: [buildShift({ date: '2027-03-01' }), buildShift({ date: '2027-03-03' })],
+});
+
+async function turnOnShiftReminders() {
+  await openTab('More');
+  await pressControl(/Reminders/);
+  await pressControl('1 h');
+}
+
+test('schedules a reminder before each shift that is still to come', async () => {
+  const { push } = await renderApp({ records });
+
+  await turnOnShiftReminders();
+
+  expect(push.scheduledMessages).toMatchObject([
+    {
+      title: 'Day shift at Depot',
+      body: 'Starts Wednesday at 09:00',
+      triggerAt: toTimestamp('2027-03-03T08:00'),
+    },
+  ]);
+});
+
+test('explains a denied permission and stays off', async () => {
+  const { push } = await renderApp({ records });
+  push.isPermissionGranted = false;
+
+  await turnOnShiftReminders();
+
+  expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
+  expect(push.scheduledMessages).toEqual([]);
+});
+
+test('deleting a shift cancels its reminder', async () => {
+  const { push } = await renderApp({ records, preferences: { shiftReminderMinutes: 60 } });
+
+  await pressControl(getDayName('2027-03-03'));
+  await pressControl('Delete shift');
+
+  expect(push.scheduledMessages).toEqual([]);
+});
+
+test('keeps the 64 earliest reminders of shifts and workouts', async () => {
+  const shifts = buildRotationShifts(BUILT_IN_ROTATIONS[0]!, {
+    startDate: '2027-03-05',
+    endDate: '2027-12-31',
+  });
+  const { push } = await renderApp({
+    records: [
+      ...buildScheduleRecords({ shifts }),
+      ...buildSessionSaves([buildSession({ title: 'Legs', scheduledAt: '2027-03-02T10:00' })]),
+    ],
+    preferences: { shiftReminderMinutes: 60, workoutReminderMinutes: 15 },
+  });
+
+  expect(push.scheduledMessages).toHaveLength(64);
+  expect(push.scheduledMessages[0]!.title).toBe('Legs');
+});
+
+test('tapping a reminder opens its day', async () => {
+  const { push } = await renderApp({ records });
+  await turnOnShiftReminders();
+
+  await act(async () => push.emitMessage({ date: '2027-05-04' }));
+
+  expect(await screen.findByText('Tuesday, May 4')).toBeOnTheScreen();
+});

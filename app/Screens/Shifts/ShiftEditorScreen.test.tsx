@@ -1,0 +1,107 @@
+import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
+import { screen } from '@testing-library/react-native';
+import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
+import { buildScheduleRecords, buildShift, buildWorkplace } from '@Tests/support/scheduleFactories';
+import { fillField, findControl, pickValue, pressControl } from '@Tests/support/userActions';
+
+async function openNewShift(records = buildScheduleRecords()) {
+  const services = await renderApp({ records, now: '2027-03-03T06:00' });
+  await pressControl('Add');
+  await pressControl('Shift');
+  return services;
+}
+
+test('a break as long as the shift gets a message and keeps the note', async () => {
+  await openNewShift();
+  await fillField('Note', 'Bring keys');
+  await fillField('Unpaid break', '480');
+
+  await pressControl('Save shift');
+
+  expect(await screen.findByText(/The break must be shorter than the 8 h shift/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Bring keys');
+});
+
+test('shows paid time, the next-day end and a clock change while editing', async () => {
+  await openNewShift(
+    buildScheduleRecords({ workplaces: [buildWorkplace({ timeZone: 'America/New_York' })] }),
+  );
+
+  await pickValue('Date', '2027-03-13');
+  await pressControl('Night');
+
+  expect(screen.getByText('7 h paid · Ends next day · Clocks change')).toBeOnTheScreen();
+});
+
+test('night times select the night kind', async () => {
+  await openNewShift();
+
+  await pickValue('Start', '22:00');
+
+  expect(await findControl('Night')).toBeChecked();
+});
+
+test('choosing a kind keeps times that the user picked', async () => {
+  await openNewShift();
+  await pickValue('Start', '12:00');
+
+  await pressControl('Evening');
+
+  expect(await findControl('Start: 12:00')).toBeOnTheScreen();
+});
+
+test('creating the first workplace keeps the form and selects it', async () => {
+  await openNewShift([]);
+  await fillField('Note', 'First day');
+
+  await pressControl('New workplace');
+  await fillField('Name', 'Depot');
+  await pressControl('Save workplace');
+
+  expect(await findControl('Depot')).toBeChecked();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('First day');
+});
+
+test('refuses an overlap at the same workplace', async () => {
+  const services = await openNewShift(buildScheduleRecords({ shifts: [buildShift()] }));
+
+  await pressControl('Save shift');
+
+  expect(listStoredRecords(services, shiftCollection)).toHaveLength(1);
+  expect(await findControl('Save shift')).toBeOnTheScreen();
+});
+
+test('moves an edited shift to another date', async () => {
+  const shift = buildShift({ date: '2027-03-01' });
+  const services = await renderApp({ records: buildScheduleRecords({ shifts: [shift] }) });
+
+  await pressControl('Edit shift');
+  await pickValue('Date', '2027-03-02');
+  await pressControl('Save shift');
+
+  expect(listStoredRecords(services, shiftCollection)).toEqual([{ ...shift, date: '2027-03-02' }]);
+});
+
+test('asks before discarding input', async () => {
+  const services = await openNewShift();
+  await fillField('Note', 'Bring keys');
+
+  await pressControl('Back');
+  await services.dialogs.answerDialog('Keep editing');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Bring keys');
+});
+
+test('a failed write is shown and keeps the form', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const services = await openNewShift();
+  await fillField('Note', 'Bring keys');
+  services.storage.onWrite = () => {
+    throw new Error('disk full');
+  };
+
+  await pressControl('Save shift');
+
+  expect(await screen.findByText(/That couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Bring keys');
+});

@@ -1,0 +1,167 @@
+import {
+  eventCollection,
+  shiftCollection,
+} from '@Services/Storage/collections/scheduleCollections';
+import { NewerFormatError } from '@Services/Storage/RecordStorage';
+import { FakeClock } from '@Tests/support/FakeClock';
+import { MemoryStorageService } from '@Tests/support/MemoryStorageService';
+import { buildEvent, buildShift } from '@Tests/support/scheduleFactories';
+import { range } from 'es-toolkit';
+
+import { buildDeletes, buildSaves } from './recordChanges';
+import { RecordStores } from './RecordStores';
+
+function createStores() {
+  const services = { storage: new MemoryStorageService(), clock: new FakeClock() };
+  return {
+    ...services,
+    stores: new RecordStores(services),
+    deviceValues: services.storage.instances.get('device')!,
+    reopenStores: () => new RecordStores(services),
+  };
+}
+
+/** Fails the writes whose zero-based index `isFailing` accepts. */
+function failWrites(storage: MemoryStorageService, isFailing: (writeIndex: number) => boolean) {
+  let writeIndex = 0;
+  storage.onWrite = () => {
+    if (isFailing(writeIndex++)) throw new Error('disk full');
+  };
+}
+
+test('saving one record writes one key', () => {
+  const { stores, storage } = createStores();
+  stores.applyChanges(buildSaves(shiftCollection, [buildShift(), buildShift()]));
+  const writtenKeys: string[] = [];
+  storage.onWrite = (key) => writtenKeys.push(key);
+
+  stores.applyChanges(buildSaves(shiftCollection, [buildShift({ id: 'new' })]));
+
+  expect(writtenKeys).toEqual(['shift/2027-03-03/new']);
+});
+
+test('lists an inclusive date range in date order', () => {
+  const { stores } = createStores();
+  const dates = ['2027-03-05', '2027-03-01', '2027-03-04', '2027-03-02'];
+  stores.applyChanges(
+    buildSaves(
+      shiftCollection,
+      dates.map((date) => buildShift({ date })),
+    ),
+  );
+
+  const shifts = stores
+    .getReader(shiftCollection)
+    .listInRange({ startDate: '2027-03-02', endDate: '2027-03-04' });
+
+  expect(shifts.map(({ date }) => date)).toEqual(['2027-03-02', '2027-03-04']);
+});
+
+test('deleting an account record leaves a tombstone without content', () => {
+  const { stores, storage, clock } = createStores();
+  const event = buildEvent({ id: 'dentist' });
+  stores.applyChanges(buildSaves(eventCollection, [event]));
+
+  stores.applyChanges(buildDeletes(eventCollection, [event]));
+
+  const tombstone = storage.instances.get('account-guest')!.get('event/deleted/dentist')!;
+  expect(JSON.parse(tombstone)).toEqual({ updatedAt: clock.getTime() + 1, record: null });
+});
+
+test("another owner sees the device's shifts but not the guest's events", () => {
+  const { stores } = createStores();
+  stores.applyChanges([
+    ...buildSaves(shiftCollection, [buildShift()]),
+    ...buildSaves(eventCollection, [buildEvent()]),
+  ]);
+
+  stores.switchOwner('account');
+
+  expect(stores.getReader(shiftCollection).listAll()).toHaveLength(1);
+  expect(stores.getReader(eventCollection).listAll()).toEqual([]);
+});
+
+describe.each(['{"updatedAt":1,"rec', '{"updatedAt":1,"record":{"id":"broken"}}'])(
+  'the corrupt value %s',
+  (corruptValue) => {
+    test('hides no other record', () => {
+      const { stores, deviceValues, reopenStores } = createStores();
+      const shift = buildShift();
+      stores.applyChanges(buildSaves(shiftCollection, [shift]));
+      deviceValues.set('shift/2027-03-03/broken', corruptValue);
+
+      expect(reopenStores().getReader(shiftCollection).listAll()).toEqual([shift]);
+    });
+
+    test('survives a save under the same id', () => {
+      const { stores, deviceValues } = createStores();
+      deviceValues.set('shift/2027-03-03/broken', corruptValue);
+
+      stores.applyChanges(buildSaves(shiftCollection, [buildShift({ id: 'broken' })]));
+
+      expect([...deviceValues.values()]).toContain(corruptValue);
+    });
+  },
+);
+
+test('leaves data of a newer format version untouched', () => {
+  const { deviceValues, reopenStores } = createStores();
+  deviceValues.set('formatVersion', '2');
+
+  expect(reopenStores).toThrow(NewerFormatError);
+  expect([...deviceValues]).toEqual([['formatVersion', '2']]);
+});
+
+describe('a bulk action that adds, moves and deletes', () => {
+  const movedShift = buildShift({ id: 'moved', date: '2027-03-01' });
+  const deletedShift = buildShift({ id: 'deleted', date: '2027-03-02' });
+  const changes = [
+    ...buildSaves(shiftCollection, [
+      buildShift({ id: 'added' }),
+      { ...movedShift, date: '2027-03-09' },
+    ]),
+    ...buildSaves(eventCollection, [buildEvent()]),
+    ...buildDeletes(shiftCollection, [deletedShift]),
+  ];
+  const WRITE_INDEXES = range(5);
+
+  test.each(WRITE_INDEXES)('is reverted whole if write %i fails', (failingIndex) => {
+    const { stores, storage, reopenStores } = createStores();
+    stores.applyChanges(buildSaves(shiftCollection, [movedShift, deletedShift]));
+    failWrites(storage, (writeIndex) => writeIndex === failingIndex);
+
+    expect(() => stores.applyChanges(changes)).toThrow('disk full');
+
+    for (const openStores of [stores, reopenStores()]) {
+      expect(openStores.getReader(shiftCollection).listAll()).toEqual([movedShift, deletedShift]);
+      expect(openStores.getReader(eventCollection).listAll()).toEqual([]);
+    }
+  });
+
+  test.each(WRITE_INDEXES)(
+    'keeps the moved record once after a crash at write %i',
+    (crashIndex) => {
+      const { stores, storage, reopenStores } = createStores();
+      stores.applyChanges(buildSaves(shiftCollection, [movedShift, deletedShift]));
+      failWrites(storage, (writeIndex) => writeIndex >= crashIndex);
+      expect(() => stores.applyChanges(changes)).toThrow('disk full');
+      failWrites(storage, () => false);
+
+      const shifts = reopenStores().getReader(shiftCollection).listAll();
+
+      expect(shifts.filter(({ id }) => id === 'moved')).toHaveLength(1);
+    },
+  );
+});
+
+test('keeps the newer record if one id is stored under two dates', () => {
+  const { deviceValues, reopenStores } = createStores();
+  const newerShift = buildShift({ id: 'twice', date: '2027-03-01' });
+  deviceValues.set('shift/2027-03-01/twice', JSON.stringify({ updatedAt: 2, record: newerShift }));
+  deviceValues.set(
+    'shift/2027-03-03/twice',
+    JSON.stringify({ updatedAt: 1, record: buildShift({ id: 'twice' }) }),
+  );
+
+  expect(reopenStores().getReader(shiftCollection).listAll()).toEqual([newerShift]);
+});

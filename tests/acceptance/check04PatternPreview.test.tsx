@@ -1,0 +1,23 @@
+import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
+import { screen } from '@testing-library/react-native';
+import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
+import { buildScheduleRecords } from '@Tests/support/scheduleFactories';
+import { pickValue, pressControl } from '@Tests/support/userActions';
+
+test('the cycle day, day, off, off over 8 days previews 4 shifts and saves none', async () => {
+  const services = await renderApp({ records: buildScheduleRecords() });
+  await pressControl('Use a pattern');
+  await pressControl(/Build my own/);
+
+  for (const kind of ['Day', 'Evening', 'Night']) {
+    await pressControl('Cycle length: decrease');
+    await pressControl(`Cycle day 3: ${kind}`);
+    await pressControl(`Cycle day 4: ${kind}`);
+  }
+  await pickValue('Last day', '2027-03-08');
+  await pressControl('Preview');
+
+  expect(await screen.findByText('4 shifts to add')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/Day shift at Depot/)).toHaveLength(4);
+  expect(listStoredRecords(services, shiftCollection)).toEqual([]);
+});

@@ -1,0 +1,33 @@
+import { expect, test } from './support/fixtures';
+
+test('a guest plans night shifts, reloads, and reads the same pay', async ({ app, page }) => {
+  await page.clock.install({ time: '2027-03-01T09:00:00Z' });
+  await app.startAsGuest();
+  await app.expectAccessible();
+
+  await app.getControl(/ 3 March/).click({ delay: 800 });
+  for (const day of [4, 9, 10, 17]) await app.pressControl(new RegExp(` ${day} March`));
+  await app.pressControl('Add shift');
+  await app.pressControl('New workplace');
+  await app.fillField('Name', 'Depot');
+  await app.fillField('Hourly rate', '20.00');
+  await app.expectAccessible();
+  await app.pressControl('Save workplace');
+  await app.pickValue('Start', '22:00');
+  await app.pickValue('End', '06:00');
+  await app.fillField('Unpaid break', '30');
+  await app.expectAccessible();
+  await app.pressControl('Save shift');
+  await app.openTab('Hours');
+  await app.pressControl(/^Confirm Wed,? 3 Mar/);
+  await page.reload();
+
+  await expect(page.getByLabel(/Night shift at Depot/)).toHaveCount(5);
+  await expect(page.getByTestId('calendar-block').first()).toHaveCSS(
+    'background-color',
+    'rgb(14, 127, 122)',
+  );
+  await app.openTab('Hours');
+  await expect(page.getByTestId('Confirmed total')).toHaveText(/7 h 30 min.*150\.00 gross/);
+  await app.expectAccessible();
+});
