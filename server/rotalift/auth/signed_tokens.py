@@ -12,9 +12,13 @@ from rotalift.settings import Settings
 ALGORITHM = "HS256"
 
 
+def load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
 def sign_token(*, settings: Settings, user_id: UUID, audience: str, **claims: object) -> str:
     payload = {"sub": str(user_id), "aud": audience, **claims}
-    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(settings), ALGORITHM)
 
 
 async def load_token_user(
@@ -23,7 +27,7 @@ async def load_token_user(
     """Return the token's user. The row is read on every call, so deletion revokes at once."""
     try:
         claims = jwt.decode(
-            token, settings.jwt_secret.get_secret_value(), algorithms=[ALGORITHM], audience=audience
+            token, load_key(settings), algorithms=[ALGORITHM], audience=audience
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError(f"{audience} token is invalid or expired") from error

@@ -26,11 +26,10 @@ export function useSignIn(): (request: VerifyRequest) => Promise<void> {
   return async (request) => {
     const previousAccount = session.store.getState().account;
     await session.signIn(request, confirmMove);
+    if (navigation.isFocused()) navigation.goBack();
     if (previousAccount && previousAccount.id !== session.store.getState().account?.id) {
-      // The screens below hold drafts of the previous account.
+      // The open screens belong to the previous account.
       navigation.reset({ routes: [{ name: 'Tabs' }] });
-    } else if (navigation.isFocused()) {
-      navigation.goBack();
     }
     updatePreferences({ hasOnboarded: true });
     showSuccessMessage("You're signed in");
