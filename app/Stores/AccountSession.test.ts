@@ -1,5 +1,8 @@
 import { startTrial } from '@Generated/sdk.gen';
-import { eventCollection, shiftCollection } from '@Services/Storage/collections/scheduleCollections';
+import {
+  eventCollection,
+  shiftCollection,
+} from '@Services/Storage/collections/scheduleCollections';
 import { waitFor } from '@testing-library/react-native';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { listStoredRecords } from '@Tests/support/renderApp';
@@ -47,6 +50,19 @@ test('a slow read does not overwrite a later change', async () => {
   await refresh;
 
   expect(session.store.getState().account?.entitlement.tier).toBe('trial');
+});
+
+test('of two overlapping reads, the later one wins', async () => {
+  const { services, session } = await createSignedInSession();
+  const releaseReply = services.api.delayNextReply('GET /me');
+  const firstRefresh = session.refreshAccount();
+  await waitFor(() => expect(services.api.listRequests('GET /me')).toHaveLength(1));
+  services.accountServer.getAccount().displayName = 'Sam';
+
+  releaseReply();
+  await Promise.all([firstRefresh, session.refreshAccount()]);
+
+  expect(session.store.getState().account?.displayName).toBe('Sam');
 });
 
 describe('after sign-out', () => {

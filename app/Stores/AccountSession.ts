@@ -44,6 +44,8 @@ export class AccountSession {
   readonly store: StoreApi<SessionState>;
 
   private readonly changeMutex = new Mutex();
+  /** Advanced by each read and change, so that the reply of an earlier read is dropped. */
+  private revision = 0;
 
   constructor(
     private readonly services: Pick<AppServices, 'api' | 'clock' | 'secureStorage'>,
@@ -78,14 +80,13 @@ export class AccountSession {
 
   /** Reads GET /me again. A failure shows in the retry banner instead of rejecting. */
   async refreshAccount(): Promise<void> {
-    const state = this.store.getState();
-    if (state.status !== 'signedIn') return;
+    const { client } = this.store.getState();
+    const revision = ++this.revision;
     try {
-      const { data } = await getAccount({ client: state.client });
-      // If the state changed meanwhile, this reply may be the older one.
-      if (this.store.getState() === state) this.saveAccount(this.buildCachedAccount(data));
+      const { data } = await getAccount({ client });
+      if (revision === this.revision) this.saveReply(client, data);
     } catch {
-      if (this.store.getState() === state) this.connection.store.setState({ hasFailed: true });
+      if (this.isActiveClient(client)) this.connection.store.setState({ hasFailed: true });
     }
   }
 
@@ -95,13 +96,20 @@ export class AccountSession {
     await this.changeMutex.acquire();
     try {
       const { data } = await sendRequest(client);
-      const state = this.store.getState();
-      if (state.client === client && state.status === 'signedIn') {
-        this.saveAccount(this.buildCachedAccount(data));
-      }
+      this.revision += 1;
+      this.saveReply(client, data);
     } finally {
       this.changeMutex.release();
     }
+  }
+
+  private isActiveClient(client: Client): boolean {
+    const state = this.store.getState();
+    return state.client === client && state.status === 'signedIn';
+  }
+
+  private saveReply(client: Client, account: Account): void {
+    if (this.isActiveClient(client)) this.saveAccount(this.buildCachedAccount(account));
   }
 
   private buildCachedAccount(account: Account): CachedAccount {

@@ -21,7 +21,10 @@ function createOwners(scope: 'account' | 'deviceAccount' = 'account') {
     },
     listTitles(ownerId: string) {
       stores.switchOwner(ownerId);
-      return stores.getReader(collection).listAll().map(({ title }) => title);
+      return stores
+        .getReader(collection)
+        .listAll()
+        .map(({ title }) => title);
     },
   };
 }

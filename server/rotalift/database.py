@@ -35,15 +35,21 @@ class Base(DeclarativeBase):
     )
 
 
+def build_dsn(settings: DatabaseSettings) -> str:
+    url = make_url(str(settings.database_url)).set(drivername="postgresql")
+    return url.render_as_string(hide_password=False)
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
-        make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
+        "postgresql+asyncpg://",
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
         # Bound parameters hold user data and must not appear in logged exceptions.
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        # asyncpg accepts libpq parameters such as sslmode only if it parses the URL itself.
+        connect_args={"dsn": build_dsn(settings), "timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
 

@@ -5,5 +5,7 @@ test.each([undefined, '', 'http://api.example.com'])('a release refuses the addr
 });
 
 test('drops a trailing slash', () => {
-  expect(createReleaseApiConfig('https://example.com/api/').baseUrl).toBe('https://example.com/api');
+  expect(createReleaseApiConfig('https://example.com/api/').baseUrl).toBe(
+    'https://example.com/api',
+  );
 });

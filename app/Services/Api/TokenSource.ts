@@ -28,8 +28,8 @@ export class TokenSource {
 
   /** Refreshes first if the token is expired or is `refusedToken`. Callers share one refresh. */
   async getAccessToken(refusedToken?: string): Promise<string> {
-    let tokens = this.tokens ?? (await this.loadTokens());
     this.assertActive();
+    let tokens = this.tokens ?? (await this.loadTokens());
     if (tokens.accessToken === refusedToken || this.isExpired(tokens.accessToken)) {
       this.pendingRefresh ??= this.rotateTokens(tokens.refreshToken);
       tokens = await this.pendingRefresh;

@@ -42,7 +42,10 @@ test('refreshes an expired token before sending it', async () => {
 
   await sendRequest(session);
 
-  expect(services.api.requests.slice(1).map(({ route }) => route)).toEqual([REFRESH_ROUTE, 'GET /me']);
+  expect(services.api.requests.slice(1).map(({ route }) => route)).toEqual([
+    REFRESH_ROUTE,
+    'GET /me',
+  ]);
 });
 
 test("judges expiry by the server's clock", async () => {

@@ -26,9 +26,7 @@ async def load_token_user(
 ) -> User:
     """Return the token's user. The row is read on every call, so deletion revokes at once."""
     try:
-        claims = jwt.decode(
-            token, load_key(settings), algorithms=[ALGORITHM], audience=audience
-        )
+        claims = jwt.decode(token, load_key(settings), algorithms=[ALGORITHM], audience=audience)
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError(f"{audience} token is invalid or expired") from error
     user = await session.get(User, UUID(claims["sub"]))

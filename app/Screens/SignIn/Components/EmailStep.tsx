@@ -34,8 +34,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): React.R
       footer={<Button label="Send code" isLoading={codeRequest.isPending} onPress={submitEmail} />}
     >
       <AppText color="secondaryText">
-        No password needed: we email you a 6-digit code. New to Rotalift? This creates your free
-        account.
+        No password needed: we email you a code. New to Rotalift? This creates your free account.
       </AppText>
       <FormTextField
         control={form.control}

@@ -1,10 +1,13 @@
 import { Button } from '@Components/Button';
+import { Caption } from '@Components/Caption';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/Theme';
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
 import { requestCode } from '@Generated/sdk.gen';
 import { showErrorMessage, showSuccessMessage } from '@Hooks/flashMessages';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { describeSignInError } from '../signInErrors';
 
@@ -39,13 +42,24 @@ export function ResendButton({ email, onCodeSent }: ResendButtonProps): React.Re
     onError: (error) => showErrorMessage(describeSignInError(error)),
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Caption align="center" style={styles.countdown}>
+        You can ask for a new code in {remainingSeconds} s
+      </Caption>
+    );
+  }
+
   return (
     <Button
       variant="text"
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      isDisabled={remainingSeconds > 0}
+      label="Send a new code"
       isLoading={codeRequest.isPending}
       onPress={codeRequest.mutate}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.md },
+});
