@@ -44,12 +44,8 @@ export function SessionEditorScreen({
   return (
     <Screen
       title={editedSession ? 'Edit workout' : 'New workout'}
-      footer={
-        <FieldRow>
-          {canStart && <Button variant="secondary" label="Start now" onPress={saveAndStart} />}
-          <Button label="Save workout" onPress={saveSession} />
-        </FieldRow>
-      }
+      headerActions={canStart && <Button variant="text" label="Start now" onPress={saveAndStart} />}
+      footer={<Button label="Save workout" onPress={saveSession} />}
     >
       <FieldRow>
         <FormTextField

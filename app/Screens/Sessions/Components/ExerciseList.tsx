@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
 import { MAX_EXERCISE_COUNT, type Session, type SessionExercise } from '@Domain/Workouts/session';
 import {
   createSessionExercise,
@@ -86,6 +87,21 @@ export function ExerciseList({
     );
   };
 
+  const addButton = (
+    <Button variant="secondary" icon="add" label="Add exercises" onPress={openAddPicker} />
+  );
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="barbell-outline"
+        title="No exercises yet"
+        message="Each one you add starts with last time's sets."
+      >
+        {addButton}
+      </EmptyState>
+    );
+  }
+
   return (
     <>
       {entries.map((entry, index) => (
@@ -106,7 +122,7 @@ export function ExerciseList({
           onOpenOptions={() => setOptionsIndex(index)}
         />
       ))}
-      <Button variant="secondary" icon="add" label="Add exercises" onPress={openAddPicker} />
+      {addButton}
       {optionsIndex !== undefined && renderOptions(optionsIndex)}
     </>
   );

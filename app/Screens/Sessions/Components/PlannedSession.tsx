@@ -5,8 +5,10 @@ import { Screen } from '@Components/Screen';
 import type { Session } from '@Domain/Workouts/session';
 import { type ExerciseHistory, prefillSession } from '@Domain/Workouts/Sessions/exerciseHistory';
 import { startSession } from '@Domain/Workouts/Sessions/sessionLifecycle';
+import { useAdaptSession } from '@Hooks/useAdaptSession';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useNow } from '@Hooks/useDeviceState';
+import { PlanReasons } from '@Screens/Workouts/Components/PlanReasons';
 import { buildSessionEdit, buildSessionLogSave } from '@Stores/sessionRecords';
 import { useState } from 'react';
 
@@ -31,8 +33,9 @@ export function PlannedSession({
   const now = useNow();
   const commitChanges = useCommitChanges();
   const confirmStart = useConfirmStart();
+  const adaptSession = useAdaptSession();
   const [openSheet, setOpenSheet] = useState<'move' | 'repeat'>();
-  const preparedSession = prefillSession(session, history);
+  const preparedSession = prefillSession(adaptSession(session), history);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   const startWorkout = async (): Promise<void> => {
@@ -67,6 +70,7 @@ export function PlannedSession({
           />
         )}
       </Row>
+      <PlanReasons session={session} />
       <ExerciseRows session={preparedSession} />
       {openSheet === 'move' && <MoveSheet session={session} onClose={closeSheet} />}
       {openSheet === 'repeat' && <RepeatSheet session={session} onClose={closeSheet} />}

@@ -9,7 +9,7 @@ import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useToday } from '@Hooks/useDeviceState';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { getDatePart, getTimePart } from '@Utils/clockTimes';
+import { getDatePart, getTimePart, type LocalDateTime } from '@Utils/clockTimes';
 import { addDays, DAYS_PER_WEEK } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
 import { useState } from 'react';
@@ -30,13 +30,12 @@ export function RepeatSheet({ session, onClose }: RepeatSheetProps): React.React
   const { generateId } = useServices();
   const commitChanges = useCommitChanges();
   const today = useToday();
-  const sessionDate = getDatePart(session.scheduledAt);
-  const defaultDate = sessionDate < today ? today : addDays(sessionDate, DAYS_PER_WEEK);
-  const [firstStartAt, setFirstStartAt] = useState(
-    `${defaultDate}T${getTimePart(session.scheduledAt)}`,
-  );
+  const [chosenStartAt, setChosenStartAt] = useState<LocalDateTime>();
   const [count, setCount] = useState(1);
   const [intervalDays, setIntervalDays] = useState(DAYS_PER_WEEK);
+  const sessionDate = getDatePart(session.scheduledAt);
+  const defaultDate = sessionDate < today ? today : addDays(sessionDate, intervalDays);
+  const firstStartAt = chosenStartAt ?? `${defaultDate}T${getTimePart(session.scheduledAt)}`;
   const countText = formatCount(count, 'workout');
 
   const addCopies = (): void => {
@@ -52,8 +51,8 @@ export function RepeatSheet({ session, onClose }: RepeatSheetProps): React.React
 
   return (
     <Sheet title="Repeat workout" onClose={onClose}>
-      <StartAtField value={firstStartAt} onChange={setFirstStartAt} />
-      <SlotWarning session={{ ...session, scheduledAt: firstStartAt }} onMove={setFirstStartAt} />
+      <StartAtField value={firstStartAt} onChange={setChosenStartAt} />
+      <SlotWarning session={{ ...session, scheduledAt: firstStartAt }} onMove={setChosenStartAt} />
       <FieldRow>
         <StepperField
           label="Times"

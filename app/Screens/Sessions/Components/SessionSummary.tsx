@@ -1,5 +1,4 @@
 import { Button } from '@Components/Button';
-import { FieldRow } from '@Components/Fields/FieldRow';
 import { Screen } from '@Components/Screen';
 import type { Session } from '@Domain/Workouts/session';
 import { useNavigation } from '@react-navigation/native';
@@ -29,21 +28,17 @@ export function SessionSummary({
     <Screen
       title={session.title}
       headerActions={headerActions}
-      footer={
-        <FieldRow>
-          <Button
-            variant="secondary"
-            icon="repeat"
-            label="Repeat"
-            onPress={() => setIsRepeatOpen(true)}
-          />
-          <Button label="Done" onPress={navigation.goBack} />
-        </FieldRow>
-      }
+      footer={<Button label="Done" onPress={navigation.goBack} />}
     >
       <SessionOverview session={session} />
       {isComplete && <PersonalRecords session={session} history={history} />}
       <ExerciseRows session={session} />
+      <Button
+        variant="secondary"
+        icon="repeat"
+        label="Repeat"
+        onPress={() => setIsRepeatOpen(true)}
+      />
       {isRepeatOpen && <RepeatSheet session={session} onClose={() => setIsRepeatOpen(false)} />}
     </Screen>
   );

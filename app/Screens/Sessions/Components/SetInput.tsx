@@ -12,7 +12,7 @@ export function SetInput({ isInvalid, style, ...inputProps }: SetInputProps): Re
   return (
     <TextInput
       selectTextOnFocus
-      placeholder="0"
+      placeholder="–"
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accentText}
       returnKeyType="done"

@@ -7,7 +7,7 @@ import {
 } from '@Domain/Workouts/Sessions/exerciseEdits';
 import { parseRepsInput, parseWeightInput, toSetInput } from '@Domain/Workouts/Sessions/setInput';
 import { usePreferences } from '@Hooks/usePreferences';
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { useState } from 'react';
 
 interface Draft {
@@ -52,7 +52,7 @@ export function useSetDrafts(
       field === 'reps' ? parseRepsInput(text, measure) : parseWeightInput(text, weightUnit);
     const { setIndexes, initialValue } = drafts[field] ?? {
       setIndexes: listLinkedSetIndexes(entry, setIndex, field),
-      initialValue: pick(set, [field]),
+      initialValue: { [field]: set[field] },
     };
     setDrafts({ ...drafts, [field]: { text, error, setIndexes, initialValue } });
     // The field keeps the focus while a linked set is completed.
