@@ -4,6 +4,7 @@ import { Screen } from '@Components/Screen';
 import { UnreadableRecordsBanner } from '@Components/UnreadableRecordsBanner';
 import { useRecords } from '@Hooks/useRecords';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { ConflictBanner } from '@Screens/Workouts/Components/ConflictBanner';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import type { TabParams } from '@Types/routes';
 import { useEffect } from 'react';
@@ -42,6 +43,7 @@ export function CalendarScreen({
       floatingAction={!isSelecting && <AddButton date={focusedDate} />}
     >
       <UnreadableRecordsBanner />
+      <ConflictBanner />
       {hasShifts ? (
         <NextShiftCard onPress={actions.focusDate} />
       ) : (

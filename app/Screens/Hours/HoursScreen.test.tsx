@@ -24,7 +24,7 @@ test('keeps confirmed and scheduled hours apart', async () => {
   });
 
   expect(screen.getByTestId('Confirmed total')).toHaveTextContent('Confirmed8 h$160.00 gross');
-  expect(screen.getByTestId('Scheduled total')).toHaveTextContent('Scheduled4 h$240.00 in total');
+  expect(screen.getByTestId('Scheduled total')).toHaveTextContent('Scheduled4 h$240.00 projected');
 });
 
 test('corrects the end time while confirming', async () => {

@@ -12,7 +12,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr { break-inside: avoid; page-break-inside: avoid; }
 th { padding: 4pt; text-align: left; font-size: 9pt; }
 td { vertical-align: top; overflow-wrap: anywhere; }
-.month td { height: 88pt; padding: 3pt; border: 0.75pt solid #9AA0A8; }
+.month td { height: 98pt; padding: 3pt; border: 0.75pt solid #9AA0A8; }
 .month td.outside { background: #F2F3F5; color: #8A9099; }
 .number { font-size: 12pt; font-weight: bold; }
 .entry { margin-top: 2pt; padding: 2pt 3pt; border: 1pt solid; border-radius: 4pt; font-size: 8pt; }

@@ -13,7 +13,7 @@ import type { CalendarBlock } from '../calendarBlocks';
 import type { SelectionActions } from '../hooks/useDateSelection';
 import { BlockLabel } from './BlockLabel';
 
-export const DAY_CELL_HEIGHT = 66;
+export const DAY_CELL_HEIGHT = 69;
 const MAX_VISIBLE_BLOCKS = 2;
 
 interface DayCellProps {
@@ -69,7 +69,14 @@ export const DayCell = memo(function DayCell({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, height: DAY_CELL_HEIGHT, gap: 2, padding: 2, borderRadius: RADIUS.small },
+  cell: {
+    flex: 1,
+    height: DAY_CELL_HEIGHT,
+    gap: 2,
+    padding: 2,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   selected: { backgroundColor: getTintColor(colors.accent) },
   hiddenCount: {
     position: 'absolute',

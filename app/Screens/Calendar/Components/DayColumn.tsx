@@ -1,4 +1,3 @@
-import { RADIUS } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
 import { getTintColor } from '@Utils/colors';
@@ -45,9 +44,7 @@ export function DayColumn({ date, blocks, isSelected, actions }: DayColumnProps)
             },
           ]}
         >
-          <View style={[styles.fill, { backgroundColor: block.color }]}>
-            <BlockLabel block={block} isCompact={end - start < FULL_LABEL_MINUTES} />
-          </View>
+          <BlockLabel block={block} isCompact={end - start < FULL_LABEL_MINUTES} isStretched />
         </View>
       ))}
     </Pressable>
@@ -58,5 +55,4 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, height: 24 * HOUR_HEIGHT },
   selected: { backgroundColor: getTintColor(colors.accent) },
   segment: { position: 'absolute', minHeight: 16, paddingHorizontal: 2 },
-  fill: { flex: 1, borderRadius: RADIUS.small },
 }));

@@ -70,7 +70,7 @@ export function HoursTotals({
         overtimeMinutes={projected.overtimeMinutes - confirmed.overtimeMinutes}
         payText={
           projected.paidMinutes > confirmed.paidMinutes
-            ? formatGross(projected, 'in total')
+            ? formatGross(projected, 'projected')
             : undefined
         }
       />

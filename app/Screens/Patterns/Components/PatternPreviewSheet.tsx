@@ -64,6 +64,11 @@ export function PatternPreviewSheet({
           message={`Removes ${formatCount(removedCount, 'scheduled shift')} of the old pattern`}
         />
       )}
+      <Button
+        label="Apply pattern"
+        isDisabled={additions.addedShifts.length === 0}
+        onPress={() => onApply(buildChanges(), describeAdditions(additions))}
+      />
       <Column>
         <PeriodSwitcher
           title={formatDate(monthDate, 'monthYear')}
@@ -72,11 +77,6 @@ export function PatternPreviewSheet({
         />
         <MonthGrid monthDate={monthDate} blocksByDate={blocksByDate} />
       </Column>
-      <Button
-        label="Apply pattern"
-        isDisabled={additions.addedShifts.length === 0}
-        onPress={() => onApply(buildChanges(), describeAdditions(additions))}
-      />
     </Sheet>
   );
 }
