@@ -32,7 +32,7 @@ function buildPortion(
 const OATS = buildPortion('20038', 'Oats', [389, 16.9, 66.3, 6.9], [0.5, '1 cup', 156]);
 const BANANA = buildPortion('09040', 'Banana', [89, 1.1, 22.8, 0.3], [1, '1 medium', 118]);
 const EGGS = buildPortion('01129', 'Boiled egg', [155, 12.6, 1.1, 10.6], [2, '1 large', 50]);
-const BREAD = buildPortion('18075', 'Wheat bread', [252, 12.5, 42.7, 3.5], [3, '1 slice', 32]);
+const BREAD = buildPortion('18075', 'Bread', [252, 12.5, 42.7, 3.5], [3, '1 slice', 32]);
 const CHEDDAR = buildPortion('01009', 'Cheddar', [404, 22.9, 3.1, 33.3], [2, '1 slice', 28]);
 const PASTA = buildPortion('20321', 'Pasta', [157, 5.8, 30.6, 0.9], [2, '1 cup', 124]);
 const SALMON = buildPortion('15209', 'Salmon', [182, 25.4, 0, 8.1], [2, '3 oz', 85]);

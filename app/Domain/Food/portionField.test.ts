@@ -4,7 +4,6 @@ import * as fc from 'fast-check';
 import { getAmount } from './portion';
 import { GRAMS_INDEX, parsePortionValues, selectServing, toPortionValues } from './portionField';
 
-const GRAMS_MESSAGE = 'Enter more than 0 and no more than 5000 g.';
 const CUP_PORTION = buildPortion({ grams: 200, serving: { label: '1 cup', grams: 200 } });
 
 function parseAmount(amount: string, portion = buildPortion()) {
@@ -20,11 +19,13 @@ test.each([
 });
 
 test.each(['0', '5001', '-1', ''])('refuses "%s" g', (amount) => {
-  expect(parseAmount(amount).error).toBe(GRAMS_MESSAGE);
+  expect(parseAmount(amount).error).toBe('Enter more than 0 and no more than 5000 g.');
 });
 
 test('refuses servings that weigh more than 5000 g together', () => {
-  expect(parseAmount('25.1', CUP_PORTION).error).toBe(GRAMS_MESSAGE);
+  expect(parseAmount('25.1', CUP_PORTION).error).toBe(
+    'The total must be more than 0 and no more than 5000 g. Check the unit.',
+  );
 });
 
 test('scales every nutrient with the amount', () => {

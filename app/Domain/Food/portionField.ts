@@ -48,14 +48,17 @@ export function toPortionValues(portion: Portion, foodServings: Serving[] = []):
   };
 }
 
+function getAmountLimits(portion: Portion, serving: Serving | undefined): NumberLimits {
+  if (portion.grams === undefined) return SERVING_LIMITS;
+  if (!serving) return GRAM_LIMITS;
+  const message = `The total must be more than 0 and no more than ${MAX_GRAMS} g. Check the unit.`;
+  return { ...GRAM_LIMITS, max: MAX_GRAMS / serving.grams, message };
+}
+
 export function parsePortionValues(values: PortionValues): ParsedPortion {
   const serving = values.servings[values.servingIndex];
-  const { value, error } = parseLimitedNumber(
-    values.amount,
-    values.portion.grams === undefined
-      ? SERVING_LIMITS
-      : { ...GRAM_LIMITS, max: MAX_GRAMS / (serving?.grams ?? 1) },
-  );
+  const limits = getAmountLimits(values.portion, serving);
+  const { value, error } = parseLimitedNumber(values.amount, limits);
   if (error !== undefined) return { error };
   return { portion: resizePortion(values.portion, Number(value), serving) };
 }

@@ -56,13 +56,12 @@ export function DishEditorScreen({
         control={control}
         onAdd={() => navigation.navigate('IngredientSearch', { kind })}
       />
-      <NutrientCard
-        nutrients={content && getServingNutrients(content)}
-        caption={joinDetails(
-          '1 serving',
-          isRecipe && content && formatGrams(getServingGrams(content)),
-        )}
-      />
+      {content && (
+        <NutrientCard
+          nutrients={getServingNutrients(content)}
+          caption={joinDetails('1 serving', isRecipe && formatGrams(getServingGrams(content)))}
+        />
+      )}
       {!isNew && <Caption>Changes here don’t affect what you’ve already logged.</Caption>}
     </Screen>
   );

@@ -42,7 +42,7 @@ export function DishItemFields({ control, onAdd }: DishItemFieldsProps): React.R
           <Row gap="xs">
             {unitProps && (
               <View style={styles.unit}>
-                <ChoiceChip {...unitProps} label={`Unit for ${name}`} />
+                <ChoiceChip {...unitProps} label="Unit" />
               </View>
             )}
             <IconButton

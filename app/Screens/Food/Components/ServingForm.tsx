@@ -27,12 +27,13 @@ export function ServingForm({
   target: { date, slot },
   editedEntry,
 }: ServingFormProps): React.ReactNode {
-  const { describeAmount } = useFoodFormatters();
+  const { describeAmount, formatGrams } = useFoodFormatters();
   const item = toPortionValues(portion, servings);
   const form = useZodForm(servingFormSchema, { date, slot, item });
   const { field, fieldState } = useController({ control: form.control, name: 'item' });
   const { amountProps, unitProps } = bindPortionControls(field.value, field.onChange);
   const enteredPortion = parsePortionValues(field.value).portion;
+  const serving = field.value.servings[field.value.servingIndex];
 
   return (
     <LogForm title="Choose amount" form={form} editedEntry={editedEntry}>
@@ -44,6 +45,7 @@ export function ServingForm({
       <TextField
         {...amountProps}
         label={unitProps ? 'Amount' : 'Servings'}
+        suffix={unitProps && (serving ? `× ${formatGrams(serving.grams)}` : 'g')}
         error={fieldState.error?.message}
       />
       {unitProps && <ChoiceField {...unitProps} label="Unit" />}
