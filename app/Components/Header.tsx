@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
   },
   title: { flex: 1 },
   titleAtEdge: { marginLeft: SPACING.md },

@@ -7,6 +7,8 @@ import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
 import { useMemo } from 'react';
 
 import { accountScreens } from './accountScreens';
+import { assistantScreens } from './assistantScreens';
+import { challengeScreens } from './challengeScreens';
 import { exerciseScreens } from './exerciseScreens';
 import { foodScreens } from './foodScreens';
 import { payScreens } from './payScreens';
@@ -41,6 +43,8 @@ export function RootNavigator(): React.ReactNode {
           {sessionScreens}
           {exerciseScreens}
           {accountScreens}
+          {challengeScreens}
+          {assistantScreens}
         </Stack.Navigator>
       </PortalProvider>
     </NavigationContainer>

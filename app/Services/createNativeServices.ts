@@ -4,14 +4,17 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ApiConfig } from './Api/ApiConfig';
 import type { AppServices } from './AppServices';
 import { ServerBillingService } from './Billing/ServerBillingService';
+import { createNativeCameraService } from './Camera/createNativeCameraService';
 import { alertDialogService } from './Dialogs/alertDialogService';
 import { nativeExportService } from './Export/nativeExportService';
+import { createNativeHealthService } from './Health/createNativeHealthService';
 import { expoLocaleService } from './Locale/expoLocaleService';
 import { createNetInfoNetworkService } from './Network/netInfoNetworkService';
 import { nativePickerService } from './Pickers/nativePickerService';
 import { createLocalPushService } from './Push/localPushService';
 import { createExpoQuickActionService } from './QuickActions/expoQuickActionService';
 import { expoSecureStorageService } from './SecureStorage/expoSecureStorageService';
+import { webSocketService } from './Sockets/webSocketService';
 import { expoSoundService } from './Sound/expoSoundService';
 import { mmkvStorageService } from './Storage/mmkvStorageService';
 import { nativeSystemUiService } from './SystemUi/nativeSystemUiService';
@@ -19,16 +22,19 @@ import { nativeSystemUiService } from './SystemUi/nativeSystemUiService';
 export function createNativeServices(api: ApiConfig): AppServices {
   return {
     api,
+    camera: createNativeCameraService(),
     clock: { getTime: Date.now },
     dialogs: alertDialogService,
     export: nativeExportService,
     haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
+    health: createNativeHealthService(),
     locale: expoLocaleService,
     network: createNetInfoNetworkService(),
     pickers: nativePickerService,
     push: createLocalPushService(),
     quickActions: createExpoQuickActionService(),
     secureStorage: expoSecureStorageService,
+    sockets: webSocketService,
     sound: expoSoundService,
     storage: mmkvStorageService,
     systemUi: nativeSystemUiService,

@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRouteParams } from './accountRoutes';
+import type { AssistantRouteParams } from './assistantRoutes';
+import type { ChallengeRouteParams } from './challengeRoutes';
 import type { ExerciseRouteParams } from './exerciseRoutes';
 import type { FoodRouteParams } from './foodRoutes';
 import type { PayRouteParams } from './payRoutes';
@@ -24,6 +26,8 @@ export type StackParams = {
   PayRouteParams &
   FoodRouteParams &
   AccountRouteParams &
+  ChallengeRouteParams &
+  AssistantRouteParams &
   WorkoutRouteParams &
   SessionRouteParams &
   ExerciseRouteParams;

@@ -2,10 +2,13 @@ import type { ApiConfig } from '@Services/Api/ApiConfig';
 import type { AppServices } from '@Services/AppServices';
 import { expoLocaleService } from '@Services/Locale/expoLocaleService';
 import { createNetInfoNetworkService } from '@Services/Network/netInfoNetworkService';
+import { webSocketService } from '@Services/Sockets/webSocketService';
 import { expoSoundService } from '@Services/Sound/expoSoundService';
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
+import { FakeHealthService } from '../fakes/FakeHealthService';
+import { browserCameraService } from './browserCameraService';
 import { browserDialogService } from './browserDialogService';
 import { browserExportService } from './browserExportService';
 import { browserPickerService } from './browserPickerService';
@@ -16,15 +19,18 @@ export function createBrowserServices(
 ): Omit<AppServices, 'push' | 'createBillingService'> {
   return {
     api,
+    camera: browserCameraService,
     clock: { getTime: () => Date.now() },
     dialogs: browserDialogService,
     export: browserExportService,
     haptics: { playLightImpact: noop },
+    health: new FakeHealthService(),
     locale: expoLocaleService,
     network: createNetInfoNetworkService(),
     pickers: browserPickerService,
     quickActions: { onAddShift: () => noop },
     secureStorage: browserSecureStorageService,
+    sockets: webSocketService,
     sound: expoSoundService,
     storage: browserStorageService,
     systemUi: { hideSplashScreen: noop, setThemeMode: noop },

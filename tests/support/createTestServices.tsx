@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakeHealthService } from '@Dev/fakes/FakeHealthService';
 import { FakePushService } from '@Dev/fakes/FakePushService';
 import type { Client } from '@Generated/client';
 import type { AppServices } from '@Services/AppServices';
@@ -11,9 +12,11 @@ import { TextInput } from 'react-native';
 
 import { FakeAccountServer } from './FakeAccountServer';
 import { FakeApi } from './FakeApi';
+import { FakeCameraService } from './FakeCameraService';
 import { FakeClock } from './FakeClock';
 import { FakeDialogService } from './FakeDialogService';
 import { FakeNetworkService } from './FakeNetworkService';
+import { FakeSocketService } from './FakeSocketService';
 import { MemorySecureStorageService } from './MemorySecureStorageService';
 import { MemoryStorageService } from './MemoryStorageService';
 
@@ -37,6 +40,7 @@ export function createTestServices(locale: Partial<DeviceLocale> = {}) {
   const api = new FakeApi(network);
   const services = {
     api,
+    camera: new FakeCameraService(),
     clock,
     dialogs: new FakeDialogService(),
     export: {
@@ -45,12 +49,14 @@ export function createTestServices(locale: Partial<DeviceLocale> = {}) {
       shareMessage: jest.fn(async (_message: string) => {}),
     },
     haptics: { playLightImpact: jest.fn() },
+    health: new FakeHealthService(),
     locale: { getLocale: () => ({ ...TEST_LOCALE, ...locale }) },
     network,
     pickers: { presentation: 'dialog', Picker: FakePicker },
     push: new FakePushService(),
     quickActions: { onAddShift: jest.fn((_listener: () => void) => () => {}) },
     secureStorage: new MemorySecureStorageService(),
+    sockets: new FakeSocketService(),
     sound: { playRestEndSound: jest.fn(async () => {}) },
     storage: new MemoryStorageService(),
     systemUi: { hideSplashScreen: jest.fn(), setThemeMode: jest.fn() },

@@ -1,9 +1,13 @@
 import { useLaunchActions } from '../hooks/useLaunchActions';
 import { useReminderScheduling } from '../hooks/useReminderScheduling';
+import { useScorePosting } from '../hooks/useScorePosting';
+import { useSyncScheduling } from '../hooks/useSyncScheduling';
 
 /** Effects that run whichever screen is open. As a component, they re-render no navigator. */
 export function BackgroundTasks(): React.ReactNode {
   useLaunchActions();
   useReminderScheduling();
+  useScorePosting();
+  useSyncScheduling();
   return null;
 }

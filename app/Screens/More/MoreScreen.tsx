@@ -4,6 +4,8 @@ import { Screen } from '@Components/Screen';
 import { useNavigation } from '@react-navigation/native';
 
 import { AccountSection } from './Components/AccountSection';
+import { AssistantRow } from './Components/AssistantRow';
+import { ChallengesSection } from './Components/ChallengesSection';
 import { PreferenceSection } from './Components/PreferenceSection';
 import { WorkSection } from './Components/WorkSection';
 
@@ -13,7 +15,9 @@ export function MoreScreen(): React.ReactNode {
   return (
     <Screen title="More">
       <RetryBanner />
+      <AssistantRow />
       <AccountSection />
+      <ChallengesSection />
       <WorkSection />
       <PreferenceSection />
       <ListRow

@@ -1,0 +1,3 @@
+export function AssistantRow(): React.ReactNode {
+  return null;
+}

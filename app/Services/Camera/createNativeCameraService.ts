@@ -1,0 +1,5 @@
+import type { CameraService } from '@Services/Camera/CameraService';
+
+export function createNativeCameraService(): CameraService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HealthService } from '@Services/Health/HealthService';
+
+export function createNativeHealthService(): HealthService {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SocketService } from './SocketService';
+
+export const webSocketService: SocketService = {};

@@ -1,0 +1,3 @@
+import type { CameraService } from '@Services/Camera/CameraService';
+
+export const browserCameraService: CameraService = {};
