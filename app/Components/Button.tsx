@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   primary: { minHeight: 52, paddingHorizontal: SPACING.lg, backgroundColor: colors.accent },
   secondary: {
-    minHeight: 48,
+    minHeight: 52,
     paddingHorizontal: SPACING.md,
     backgroundColor: getTintColor(colors.accent),
   },

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { type Choice, ChoiceField, type ChoiceValue } from './Fields/ChoiceField';
+import { ChoiceSheet } from './ChoiceSheet';
+import { type Choice, type ChoiceValue } from './Fields/ChoiceField';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Sheet } from './Sheet';
 
 interface ChoiceRowProps<Value extends ChoiceValue> extends Pick<ListRowProps, 'title' | 'icon'> {
   choices: readonly Choice<Value>[];
@@ -21,24 +21,17 @@ export function ChoiceRow<Value extends ChoiceValue>({
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = choices.find((choice) => choice.value === value)?.label;
 
-  const handleChange = (chosenValue: Value): void => {
-    setIsOpen(false);
-    onChange(chosenValue);
-  };
-
   return (
     <>
       <ListRow icon={icon} title={title} value={valueLabel} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <ChoiceField
-            isLabelHidden
-            label={title}
-            choices={choices}
-            value={value}
-            onChange={handleChange}
-          />
-        </Sheet>
+        <ChoiceSheet
+          label={title}
+          choices={choices}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

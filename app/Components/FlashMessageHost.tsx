@@ -1,9 +1,10 @@
-import { RADIUS, SPACING } from '@Constants/Theme';
+import { FADE_MILLISECONDS, RADIUS, SPACING } from '@Constants/Theme';
 import type { FlashOptions } from '@Hooks/flashMessages';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { useEffect } from 'react';
 import { Pressable } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -28,31 +29,36 @@ function FlashCard({ message }: { message: FlashOptions }): React.ReactNode {
   };
 
   return (
-    <Pressable
-      accessible={false}
-      onPress={hideMessage}
-      style={[styles.card, { marginTop: insets.top + SPACING.xs }]}
-    >
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'dangerText' : 'successText'}
-      />
-      <AppText variant="captionStrong" style={styles.text}>
-        {message.message}
-      </AppText>
-      {message.onUndo && <Button variant="text" label="Undo" onPress={handleUndo} />}
-      <IconButton
-        icon="close"
-        label="Dismiss message"
-        color="secondaryText"
+    <Animated.View entering={FadeIn.duration(FADE_MILLISECONDS)}>
+      <Pressable
+        accessible={false}
         onPress={hideMessage}
-      />
-    </Pressable>
+        style={[styles.card, { marginTop: insets.top + SPACING.xs }]}
+      >
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'dangerText' : 'successText'}
+        />
+        <AppText variant="captionStrong" style={styles.text}>
+          {message.message}
+        </AppText>
+        {message.onUndo && <Button variant="text" label="Undo" onPress={handleUndo} />}
+        <IconButton
+          icon="close"
+          label="Dismiss message"
+          color="secondaryText"
+          onPress={hideMessage}
+        />
+      </Pressable>
+    </Animated.View>
   );
 }
 
+// The library's hide animation ends by clearing the current message, even a newer one.
 export function FlashMessageHost(): React.ReactNode {
-  return <FlashMessage position="top" autoHide={false} MessageComponent={FlashCard} />;
+  return (
+    <FlashMessage position="top" animated={false} autoHide={false} MessageComponent={FlashCard} />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -36,7 +36,7 @@ export function DayAgenda({ date }: { date: IsoDate }): React.ReactNode {
         <EventCard key={event.id} event={event} />
       ))}
       {sessions.map((session) => (
-        <SessionCard key={session.id} session={session} />
+        <SessionCard key={session.id} session={session} isDateHidden />
       ))}
       {shifts.length === 0 && (
         <>

@@ -1,8 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
-import { TextField } from '@Components/Fields/TextField';
-import { IconButton } from '@Components/IconButton';
+import { SearchField } from '@Components/Fields/SearchField';
 import { Column, Row } from '@Components/Layout';
 import { SPACING } from '@Constants/Theme';
 import {
@@ -60,26 +59,11 @@ export function ExerciseBrowser({
   return (
     <>
       <Column gap="sm" style={styles.inset}>
-        <TextField
-          isLabelHidden
+        <SearchField
           label="Search exercises"
-          placeholder="Search exercises"
-          icon="search"
-          autoCorrect={false}
-          enterKeyHint="search"
           maxLength={MAX_EXERCISE_NAME_LENGTH}
           value={query}
           onChangeText={setQuery}
-          trailing={
-            query !== '' && (
-              <IconButton
-                icon="close-circle"
-                label="Clear search"
-                color="secondaryText"
-                onPress={() => setQuery('')}
-              />
-            )
-          }
         />
         <Row isWrapping>
           <FilterChip

@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
-import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
-import { Sheet } from '@Components/Sheet';
+import { ChoiceSheet } from '@Components/ChoiceSheet';
+import { buildChoices } from '@Components/Fields/ChoiceField';
 import { useState } from 'react';
 
 interface FilterChipProps<Value extends string> {
@@ -21,9 +21,9 @@ export function FilterChip<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = value === undefined ? undefined : labels[value];
 
-  const handleChange = (chosenValue: Value | undefined): void => {
+  const clearFilter = (): void => {
     setIsOpen(false);
-    onChange(chosenValue);
+    onChange(undefined);
   };
 
   return (
@@ -35,22 +35,17 @@ export function FilterChip<Value extends string>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <ChoiceField
-            isLabelHidden
-            label={title}
-            choices={buildChoices(labels)}
-            value={value}
-            onChange={handleChange}
-          />
+        <ChoiceSheet
+          label={title}
+          choices={buildChoices(labels)}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        >
           {value !== undefined && (
-            <Button
-              variant="secondary"
-              label="Clear filter"
-              onPress={() => handleChange(undefined)}
-            />
+            <Button variant="secondary" label="Clear filter" onPress={clearFilter} />
           )}
-        </Sheet>
+        </ChoiceSheet>
       )}
     </>
   );

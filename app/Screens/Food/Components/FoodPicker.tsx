@@ -3,8 +3,7 @@ import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { EmptyState } from '@Components/EmptyState';
 import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
-import { TextField } from '@Components/Fields/TextField';
-import { IconButton } from '@Components/IconButton';
+import { SearchField } from '@Components/Fields/SearchField';
 import { Column, Row } from '@Components/Layout';
 import { RetryBanner } from '@Components/RetryBanner';
 import { SPACING } from '@Constants/Theme';
@@ -75,22 +74,12 @@ export function FoodPicker({
     <>
       <Column gap="sm" style={styles.controls}>
         <RetryBanner />
-        <TextField
-          isLabelHidden
+        <SearchField
           label="Search foods"
-          placeholder="Search foods"
-          icon="search"
           value={input}
           onChangeText={setInput}
           autoFocus={foodOptions.recentOptions.length === 0}
-          autoCorrect={false}
           selectTextOnFocus
-          enterKeyHint="search"
-          trailing={
-            input !== '' && (
-              <IconButton icon="close" label="Clear search" onPress={() => setInput('')} />
-            )
-          }
         />
         {!result && (
           <Row isWrapping justify="space-between">
