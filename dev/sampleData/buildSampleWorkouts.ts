@@ -50,16 +50,12 @@ function buildSampleExercise(
   return { exerciseId, sets };
 }
 
-/** Alternates upper and lower body on each day off that does not follow a night shift. */
+/** Alternates upper and lower body on the sample rotation's days off. */
 export function buildSampleWorkouts({ today, historyDays, seed }: SampleOptions): RecordChange[] {
   const dates = listDatesInRange({
     startDate: addDays(today, -historyDays),
     endDate: addDays(today, FUTURE_DAYS),
-  }).filter(
-    (date) =>
-      getSampleShiftTemplate(date, seed) === null &&
-      getSampleShiftTemplate(addDays(date, -1), seed)?.kind !== 'night',
-  );
+  }).filter((date) => getSampleShiftTemplate(date, seed) === null);
 
   return buildSessionSaves(
     dates.map((date, index): Session => {

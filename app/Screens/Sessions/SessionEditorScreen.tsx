@@ -39,6 +39,8 @@ export function SessionEditorScreen({
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'scheduledAt' });
   const isPlanned = draft.status === 'planned';
+  const wasStarted = editedSession !== undefined && hasStarted(editedSession);
+  const canMarkDone = !wasStarted && (draft.status === 'done' || draft.scheduledAt < now);
   const canStart = !editedSession && isPlanned && getDatePart(draft.scheduledAt) === today;
 
   return (
@@ -68,7 +70,7 @@ export function SessionEditorScreen({
         onChange={field.onChange}
       />
       {isPlanned && <SlotWarning session={draft} onMove={field.onChange} />}
-      {!hasStarted(initialSession) && (draft.status === 'done' || draft.scheduledAt < now) && (
+      {canMarkDone && (
         <SwitchRow
           title="Already done"
           subtitle="Saves it to your history"

@@ -41,3 +41,15 @@ test('keeps a prescribed weight, even zero', () => {
 
   expect(listSets(session)).toMatchObject([{ weightKg: '0' }]);
 });
+
+test.each([
+  ["last time's reps without a rep range", undefined, 5],
+  ['the planned reps with a rep range', { min: 8, max: 12 }, 8],
+])('a prefilled set has %s', (_description, repRange, expectedReps) => {
+  const history = collectResults([buildFinishedSession([{ weightKg: '50', reps: 5 }])]);
+  const exercises = [buildSessionExercise({ repRange })];
+
+  const session = prefillSession(buildSession({ exercises }), history);
+
+  expect(listSets(session)[0]?.reps).toBe(expectedReps);
+});

@@ -51,14 +51,19 @@ export function listLastSets(
   );
 }
 
-/** Gives each set without a weight the weight of the same set last time. */
+/**
+ * Gives each set without a weight the weight of the same set last time, with its reps unless a plan
+ * prescribes them.
+ */
 export function prefillSession(session: Session, history: ExerciseHistory): Session {
   const exercises = session.exercises.map((exercise) => {
     const lastSets = listLastSets(history, exercise.exerciseId);
-    const sets = exercise.sets.map((set, index) => ({
-      ...set,
-      weightKg: set.weightKg ?? (lastSets[index] ?? lastSets.at(-1))?.weightKg,
-    }));
+    const sets = exercise.sets.map((set, index) => {
+      const lastSet = lastSets[index] ?? lastSets.at(-1);
+      if (set.weightKg !== undefined || lastSet?.weightKg === undefined) return set;
+      const reps = exercise.repRange ? set.reps : lastSet.reps;
+      return { ...set, reps, weightKg: lastSet.weightKg };
+    });
     return { ...exercise, sets };
   });
   return { ...session, exercises };

@@ -20,21 +20,23 @@ import { ExerciseCues } from '@Screens/Exercises/Components/ExerciseCues';
 import { ExercisePreview } from '@Screens/Exercises/Components/ExercisePreview';
 import { ExerciseThumbnail } from '@Screens/Exercises/Components/ExerciseThumbnail';
 import { joinDetails } from '@Utils/text';
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SetErrors } from '../hooks/useSetErrors';
 import { SetHeader, SetRow } from './SetRow';
 
 interface ExerciseCardProps {
+  index: number;
   entry: SessionExercise;
   exercise: Exercise;
   lastSets: readonly SessionSet[];
   status: SessionStatus;
   setErrors: SetErrors;
-  onChange(entry: SessionExercise): void;
-  onCompleteSet(entry: SessionExercise): void;
-  onOpenOptions(): void;
+  onChange(index: number, entry: SessionExercise): void;
+  onCompleteSet(index: number, entry: SessionExercise): void;
+  onOpenOptions(index: number): void;
 }
 
 function describeTargets(
@@ -48,7 +50,9 @@ function describeTargets(
   );
 }
 
-export function ExerciseCard({
+/** Memoized by value, because each write replaces every entry object of the session. */
+export const ExerciseCard = memo(function ExerciseCard({
+  index,
   entry,
   exercise,
   lastSets,
@@ -83,7 +87,7 @@ export function ExerciseCard({
         <IconButton
           icon="ellipsis-horizontal"
           label={`Options for ${exercise.name}`}
-          onPress={onOpenOptions}
+          onPress={() => onOpenOptions(index)}
         />
       </Row>
       {isPreviewOpen && (
@@ -104,10 +108,10 @@ export function ExerciseCard({
             lastSet={lastSets[setIndex]}
             hasCheckbox={hasCheckbox}
             setErrors={setErrors}
-            onChange={onChange}
+            onChange={(newEntry) => onChange(index, newEntry)}
             onToggle={() => {
               const saveEntry = set.done ? onChange : onCompleteSet;
-              saveEntry(updateSets(entry, [setIndex], { done: !set.done }));
+              saveEntry(index, updateSets(entry, [setIndex], { done: !set.done }));
             }}
           />
         ))}
@@ -118,7 +122,7 @@ export function ExerciseCard({
             label="Add set"
             accessibilityLabel={`Add set to ${exercise.name}`}
             isDisabled={sets.length >= MAX_SET_COUNT}
-            onPress={() => onChange(addSet(entry, status === 'done'))}
+            onPress={() => onChange(index, addSet(entry, status === 'done'))}
           />
           <Button
             variant="text"
@@ -126,13 +130,13 @@ export function ExerciseCard({
             label="Remove set"
             accessibilityLabel={`Remove set from ${exercise.name}`}
             isDisabled={sets.length <= 1 || isLastSetLogged}
-            onPress={() => onChange({ ...entry, sets: sets.slice(0, -1) })}
+            onPress={() => onChange(index, { ...entry, sets: sets.slice(0, -1) })}
           />
         </Row>
       </Column>
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, paddingBottom: SPACING.xs },

@@ -15,6 +15,7 @@ import { useExercisePicker } from '@Screens/Exercises/hooks/useExercisePicker';
 import { useState } from 'react';
 
 import type { SetErrors } from '../hooks/useSetErrors';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { ExerciseCard } from './ExerciseCard';
 import { ExerciseOptionsSheet } from './ExerciseOptionsSheet';
 
@@ -47,6 +48,13 @@ export function ExerciseList({
     if (newEntries.length <= MAX_EXERCISE_COUNT) onChange(newEntries);
     else showErrorMessage(`A workout can have up to ${MAX_EXERCISE_COUNT} exercises.`);
   };
+
+  const changeEntry = useStableCallback((index: number, entry: SessionExercise) =>
+    onChange(replaceEntry(index, [entry])),
+  );
+  const completeSet = useStableCallback((index: number, entry: SessionExercise) =>
+    onCompleteSet(replaceEntry(index, [entry]), entry.restSeconds ?? DEFAULT_REST_SECONDS),
+  );
 
   const openAddPicker = useExercisePicker((exercises) =>
     changeWithinLimit([
@@ -107,19 +115,15 @@ export function ExerciseList({
       {entries.map((entry, index) => (
         <ExerciseCard
           key={`${index}:${entry.exerciseId}`}
+          index={index}
           entry={entry}
           exercise={getExercise(entry.exerciseId)}
           lastSets={listLastSets(history, entry.exerciseId, isDone ? session : undefined)}
           status={status}
           setErrors={setErrors}
-          onChange={(newEntry) => onChange(replaceEntry(index, [newEntry]))}
-          onCompleteSet={(newEntry) =>
-            onCompleteSet(
-              replaceEntry(index, [newEntry]),
-              entry.restSeconds ?? DEFAULT_REST_SECONDS,
-            )
-          }
-          onOpenOptions={() => setOptionsIndex(index)}
+          onChange={changeEntry}
+          onCompleteSet={completeSet}
+          onOpenOptions={setOptionsIndex}
         />
       ))}
       {addButton}

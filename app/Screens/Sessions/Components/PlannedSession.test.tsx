@@ -1,9 +1,14 @@
+import { workoutPlanCollection } from '@Services/Storage/collections/planCollections';
+import { buildSaves } from '@Stores/recordChanges';
 import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+import { generateTestDraft } from '@Tests/support/planFactories';
+import { createSignedInSession } from '@Tests/support/renderSignedInApp';
 import { openSession } from '@Tests/support/sessionActions';
 import {
   buildFinishedSession,
   buildSession,
+  buildSet,
   readStoredSessions,
 } from '@Tests/support/sessionFactories';
 import { pickValue, pressControl } from '@Tests/support/userActions';
@@ -15,6 +20,23 @@ test("starting prefills last time's weight", async () => {
   await pressControl('Start workout');
 
   expect(screen.getByLabelText('Barbell bench press, set 1 weight')).toHaveDisplayValue('80');
+});
+
+test("a member's session starts with the load adapted to the latest history", async () => {
+  const { plan, sessions } = generateTestDraft({ profile: { equipment: ['barbell'] } });
+  const sets = [buildSet({ reps: 12, weightKg: '60', done: true })];
+  const lastSession = buildFinishedSession([], {
+    exercises: [{ exerciseId: 'barbell-back-squat', sets }],
+  });
+  const { services } = await createSignedInSession({ tier: 'member' });
+  await openSession(sessions[0]!, {
+    services,
+    records: [...buildSaves(workoutPlanCollection, [plan]), ...buildSessionSaves([lastSession])],
+  });
+
+  await pressControl('Start workout');
+
+  expect(screen.getByLabelText('Barbell back squat, set 1 weight')).toHaveDisplayValue('62.5');
 });
 
 test('a session started early belongs to the day on which it started', async () => {
