@@ -1,7 +1,105 @@
-"""A scripted Chat Completions provider."""
+"""A scripted Chat Completions provider. It ignores photos and returns a sample of each card."""
+
+import json
+from datetime import UTC, date, datetime, timedelta
+from typing import Any
 
 import httpx
 
+Json = dict[str, Any]
+
+SAMPLE_FOODS = [
+    ("Grilled chicken breast", 150, {"kcal": 165, "protein": 31, "carbs": 0, "fat": 3.6}),
+    ("White rice", 200, {"kcal": 130, "protein": 2.7, "carbs": 28, "fat": 0.3}),
+    ("Broccoli", 80, {"kcal": 35, "protein": 2.4, "carbs": 7, "fat": 0.4}),
+]
+SAMPLE_ROSTER_ENTRIES: list[Json] = [
+    {"code": None, "times": {"start": "07:00", "end": "15:00"}, "isUnreadable": False},
+    {"code": None, "times": {"start": "07:00", "end": "19:00"}, "isUnreadable": True},
+    {"code": "N", "times": None, "isUnreadable": False},
+    {"code": "N", "times": None, "isUnreadable": False},
+]
+
+
+def format_date_after(day_count: int) -> str:
+    return str(datetime.now(UTC).date() + timedelta(days=day_count))
+
+
+def build_workout_change(document: Json) -> Json:
+    """The word "swap" or "move" changes the first session. Anything else logs a workout."""
+    message = document["message"].lower()
+    session = next(iter(document["sessions"]), None)
+    exercise_ids = [exercise["id"] for exercise in document["exercises"]]
+    if session and session["exerciseIds"] and "swap" in message:
+        return {
+            "type": "swap",
+            "sessionId": session["id"],
+            "exerciseId": session["exerciseIds"][0],
+            "replacementId": min(set(exercise_ids) - set(session["exerciseIds"])),
+        }
+    if session and "move" in message:
+        next_date = date.fromisoformat(session["date"]) + timedelta(days=1)
+        move = {"sessionId": session["id"], "date": str(next_date), "time": None}
+        return {"type": "move", "moves": [move]}
+    sets = [{"reps": 5, "weight": 80}] * 3
+    return {
+        "type": "log",
+        "sessionId": None,
+        "title": "Strength",
+        "date": format_date_after(-1),
+        "time": None,
+        "durationMinutes": 30,
+        "exercises": [{"exerciseId": exercise_ids[0], "weightUnit": "kg", "sets": sets}],
+    }
+
+
+def build_plan_change(document: Json) -> Json:
+    scheme = {"setCount": 3, "minReps": 8, "maxReps": 12, "restSeconds": 90}
+    exercises = [{"exerciseId": exercise["id"], **scheme} for exercise in document["exercises"]]
+    workouts = [
+        {"title": "Strength A", "exercises": exercises[::4][:4]},
+        {"title": "Strength B", "exercises": exercises[1::4][:4]},
+    ]
+    return {"type": "plan", "daysPerWeek": 3, "workouts": workouts}
+
+
+def build_change(kind: str, document: Json) -> Json | None:
+    match kind:
+        case "change":
+            return build_workout_change(document)
+        case "plan":
+            return build_plan_change(document)
+        case "meal":
+            foods = [
+                {"name": name, "grams": grams, "per100g": nutrients}
+                for name, grams, nutrients in SAMPLE_FOODS
+            ]
+            return {"type": "meal", "date": None, "slot": None, "foods": foods}
+        case "roster" | "schedule":
+            entries = [
+                {"date": format_date_after(day_count), **entry}
+                for day_count, entry in enumerate(SAMPLE_ROSTER_ENTRIES, start=1)
+            ]
+            return {"type": "roster", "unpaidBreakMinutes": None, "entries": entries}
+    return None
+
+
+def build_completion(
+    content: str | None, *, finish_reason: str = "stop", refusal: str | None = None
+) -> httpx.Response:
+    message = {"role": "assistant", "content": content, "refusal": refusal}
+    choice = {"index": 0, "message": message, "finish_reason": finish_reason, "logprobs": None}
+    metadata = {"id": "scripted", "object": "chat.completion", "created": 0, "model": "scripted"}
+    return httpx.Response(200, json={**metadata, "choices": [choice]})
+
+
+def answer_request(request: httpx.Request) -> httpx.Response:
+    body = json.loads(request.content)
+    kind = body["response_format"]["json_schema"]["name"]
+    document = json.loads(body["messages"][-1]["content"][0]["text"])
+    text = "This is a sample answer from the scripted provider."
+    return build_completion(json.dumps({"text": text, "change": build_change(kind, document)}))
+
 
 def create_scripted_ai_client() -> httpx.AsyncClient:
-    return httpx.AsyncClient(transport=httpx.MockTransport(lambda _request: httpx.Response(503)))
+    return httpx.AsyncClient(transport=httpx.MockTransport(answer_request))

@@ -1,13 +1,33 @@
 """Process configuration, read from environment variables."""
 
 import re
-from typing import Literal
+from dataclasses import dataclass
+from typing import Literal, Self
 
-from pydantic import EmailStr, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, field_validator
+from pydantic import (
+    EmailStr,
+    Field,
+    HttpUrl,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 PLACEHOLDER_PATTERN = re.compile("change|development|example|placeholder|secret", re.IGNORECASE)
 MIN_DISTINCT_SECRET_CHARACTERS = 8
+AI_PROVIDER_FIELDS = ("ai_provider_name", "ai_base_url", "ai_api_key", "ai_model")
+
+
+@dataclass(frozen=True, kw_only=True)
+class AiProvider:
+    name: str
+    base_url: str
+    api_key: SecretStr
+    model: str
+    timeout_seconds: float
 
 
 class DatabaseSettings(BaseSettings):
@@ -35,6 +55,24 @@ class Settings(WorkerSettings):
     ai_api_key: SecretStr | None = None
     ai_model: str | None = None
     ai_timeout_seconds: float = Field(default=60, gt=0, le=120)
+
+    @model_validator(mode="after")
+    def refuse_partial_provider(self) -> Self:
+        missing_names = [name.upper() for name in AI_PROVIDER_FIELDS if not getattr(self, name)]
+        if 0 < len(missing_names) < len(AI_PROVIDER_FIELDS):
+            raise ValueError(f"{', '.join(missing_names)} must be set with the other AI variables")
+        return self
+
+    def get_ai_provider(self) -> AiProvider | None:
+        if not (self.ai_provider_name and self.ai_base_url and self.ai_api_key and self.ai_model):
+            return None
+        return AiProvider(
+            name=self.ai_provider_name,
+            base_url=str(self.ai_base_url).rstrip("/"),
+            api_key=self.ai_api_key,
+            model=self.ai_model,
+            timeout_seconds=self.ai_timeout_seconds,
+        )
 
 
 class SmtpSettings(BaseSettings):

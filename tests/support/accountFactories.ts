@@ -32,6 +32,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     displayName: null,
     entitlement: buildEntitlement('free', 0),
     consent: { sync: false, aiSharing: null, scoreSharing: false, health: false },
+    credits: { used: 0, limit: 100, resetsAt: '2027-04-01T00:00:00Z' },
     aiProviderName: 'Scripted AI',
     serverTime: '2027-03-01T09:00:00Z',
     ...overrides,

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, EmailStr, Field, StringConstraints, model_validator
 
+from rotalift.assistant.schemas import Credits
 from rotalift.entitlements.schemas import Entitlement
 from rotalift.schemas import RequestModel, ResponseModel, StorableText
 
@@ -36,6 +37,7 @@ class Account(ResponseModel):
     display_name: str | None
     entitlement: Entitlement
     consent: Consent
+    credits: Credits
     ai_provider_name: str | None
     server_time: datetime
 

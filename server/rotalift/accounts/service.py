@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rotalift.accounts.models import User
 from rotalift.accounts.schemas import Account, Consent, ConsentUpdate
+from rotalift.assistant.ledger import build_credits
 from rotalift.entitlements.service import build_entitlement
 from rotalift.settings import Settings
 
@@ -28,6 +29,7 @@ def build_account(*, settings: Settings, user: User) -> Account:
             score_sharing=user.score_sharing_consent,
             health=user.health_consent,
         ),
+        credits=build_credits(user=user, now=now),
         ai_provider_name=settings.ai_provider_name,
         server_time=now,
     )

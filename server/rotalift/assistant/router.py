@@ -1,3 +1,36 @@
-from fastapi import APIRouter
+from datetime import UTC, datetime
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Form
+
+from rotalift.accounts.models import User
+from rotalift.assistant.answers import Answer
+from rotalift.assistant.errors import MembershipRequiredError
+from rotalift.assistant.schemas import AssistantForm
+from rotalift.assistant.service import relay_request
+from rotalift.auth.dependencies import BearerCredentials, get_current_user
+from rotalift.dependencies import AppResources
 
 router = APIRouter(tags=["assistant"])
+
+
+async def get_current_member(credentials: BearerCredentials, resources: AppResources) -> User:
+    """Unlike CurrentUser, this releases its database connection before the route runs."""
+    async with resources.session_factory() as session:
+        user = await get_current_user(credentials, session, resources)
+    if not user.is_member(datetime.now(UTC)):
+        raise MembershipRequiredError("the assistant requires an active membership")
+    return user
+
+
+CurrentMember = Annotated[User, Depends(get_current_member)]
+
+
+@router.post("/assistant")
+async def ask_assistant(
+    form: Annotated[AssistantForm, Form(media_type="multipart/form-data")],
+    user: CurrentMember,
+    resources: AppResources,
+) -> Answer:
+    """Relay one message to the AI provider. A failure refunds its credits."""
+    return await relay_request(resources=resources, user=user, form=form)

@@ -39,6 +39,7 @@ async def test_new_account_is_free_and_shares_nothing(client, create_user, build
             "memberUntil": None,
         },
         "consent": DEFAULT_CONSENT,
+        "credits": {"used": 0, "limit": 100, "resetsAt": "2027-04-01T00:00:00Z"},
         "aiProviderName": "Scripted AI",
         "serverTime": "2027-03-01T09:00:00Z",
     }

@@ -1,0 +1,53 @@
+from datetime import UTC, datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, String, bindparam, func, select, text
+from sqlalchemy.orm import Mapped, add_mapped_attribute, column_property, mapped_column
+
+from rotalift.accounts.models import User
+from rotalift.database import Base
+
+EntryStatus = Literal["reserved", "charged", "refunded"]
+
+
+def get_current_month() -> str:
+    return f"{datetime.now(UTC):%Y-%m}"
+
+
+class CreditEntry(Base):
+    """One row of the credit ledger per request id."""
+
+    __tablename__ = "credit_entries"
+    __table_args__ = (
+        Index(None, "user_id", "month"),
+        Index(None, "reserved_at", postgresql_where=text("status = 'reserved'")),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    request_id: Mapped[UUID] = mapped_column(primary_key=True)
+    body_hash: Mapped[str]
+    kind: Mapped[str]
+    cost: Mapped[int]
+    # YYYY-MM in UTC.
+    month: Mapped[str]
+    status: Mapped[EntryStatus] = mapped_column(String)
+    reserved_at: Mapped[datetime]
+    is_rerun: Mapped[bool] = mapped_column(default=False)
+
+
+USED_CREDITS = (
+    select(func.coalesce(func.sum(CreditEntry.cost), 0))
+    .where(
+        CreditEntry.user_id == User.id,
+        CreditEntry.month == bindparam("current_month", callable_=get_current_month),
+        CreditEntry.status != "refunded",
+    )
+    .correlate_except(CreditEntry)
+    .scalar_subquery()
+)
+
+# Loaded by the query that authenticates the user, so GET /me needs no second round trip.
+add_mapped_attribute(User, "used_credits", column_property(USED_CREDITS, expire_on_flush=False))

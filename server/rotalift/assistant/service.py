@@ -1,0 +1,66 @@
+import hmac
+import logging
+
+from limits import parse
+
+from rotalift.accounts.models import User
+from rotalift.assistant.answers import Answer
+from rotalift.assistant.errors import AiConsentRequiredError, AiUnavailableError, ProviderError
+from rotalift.assistant.ledger import reserve_credits, settle_reservation
+from rotalift.assistant.models import EntryStatus
+from rotalift.assistant.photos import build_photo_url
+from rotalift.assistant.provider import request_answer
+from rotalift.assistant.schemas import AssistantForm, AssistantRequest
+from rotalift.rate_limits import enforce_rate_limit
+from rotalift.resources import Resources
+from rotalift.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+# Refunded requests cost no credits, but the operator still pays the provider for them.
+REQUEST_LIMIT_PER_USER = parse("200/day")
+
+
+def hash_body(*, settings: Settings, request: AssistantRequest, photo_url: str | None) -> str:
+    """The hash is keyed, so that a copy of the ledger cannot confirm a guessed message."""
+    body = request.model_dump_json() + (photo_url or "")
+    key = settings.jwt_secret.get_secret_value()
+    return hmac.new(key.encode(), body.encode(), "sha256").hexdigest()
+
+
+async def relay_request(*, resources: Resources, user: User, form: AssistantForm) -> Answer:
+    """Reserve and settle in separate transactions, holding no connection during the call."""
+    settings, request = resources.settings, form.request
+    provider = settings.get_ai_provider()
+    if provider is None:
+        raise AiUnavailableError("no AI provider is configured")
+    if not (request.ai_sharing and user.get_ai_consent(provider.name)):
+        raise AiConsentRequiredError("aiSharing must be true in the request and in the account")
+    await enforce_rate_limit(
+        resources=resources, limit=REQUEST_LIMIT_PER_USER, action="assistant", subject=str(user.id)
+    )
+    photo_url = await build_photo_url(kind=request.kind, photo=form.photo)
+
+    async with resources.session_factory.begin() as session:
+        await reserve_credits(
+            session=session,
+            user_id=user.id,
+            request_id=request.request_id,
+            kind=request.kind,
+            body_hash=hash_body(settings=settings, request=request, photo_url=photo_url),
+        )
+    status: EntryStatus = "refunded"
+    try:
+        answer = await request_answer(
+            client=resources.ai_client, provider=provider, request=request, photo_url=photo_url
+        )
+        status = "charged"
+        return answer
+    except ProviderError as error:
+        logger.warning("assistant request of kind %s failed: %s", request.kind, error)
+        raise
+    finally:
+        async with resources.session_factory.begin() as session:
+            await settle_reservation(
+                session=session, user_id=user.id, request_id=request.request_id, status=status
+            )

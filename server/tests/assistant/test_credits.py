@@ -1,0 +1,141 @@
+import asyncio
+from collections import Counter
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import httpx
+import pytest
+import time_machine
+from sqlalchemy import delete, func, select
+
+from rotalift.accounts.models import User
+from rotalift.assistant.models import CreditEntry
+
+MEAL_REQUEST = {"kind": "meal", "requestId": str(uuid4())}
+
+
+@pytest.mark.parametrize(
+    ("kind", "cost"),
+    [("reply", 1), ("change", 10), ("meal", 10), ("roster", 20), ("schedule", 20), ("plan", 20)],
+)
+async def test_charges_the_cost_of_the_kind(
+    ask_assistant, get_used_credits, build_photo, kind, cost
+):
+    await ask_assistant(kind=kind, photo=build_photo() if kind == "roster" else None)
+
+    assert await get_used_credits() == cost
+
+
+async def test_twenty_concurrent_requests_spend_exactly_100(
+    ask_assistant, get_used_credits, provider
+):
+    responses = await asyncio.gather(*(ask_assistant(kind="meal") for _ in range(20)))
+
+    assert Counter(response.status_code for response in responses) == {200: 10, 403: 10}
+    assert len(provider.requests) == 10
+    assert await get_used_credits() == 100
+
+
+async def test_refuses_20_credits_with_90_used(ask_assistant):
+    for _ in range(9):
+        await ask_assistant(kind="meal")
+
+    assert (await ask_assistant(kind="plan")).json()["code"] == "credit_limit"
+
+
+async def test_resets_at_midnight_utc_on_the_first(ask_assistant, get_used_credits):
+    with time_machine.travel(datetime(2027, 12, 31, 23, 59, 59, tzinfo=UTC), tick=False) as clock:
+        await ask_assistant(kind="meal")
+        used_in_december = await get_used_credits()
+        clock.shift(1)
+
+        assert (used_in_december, await get_used_credits()) == (10, 0)
+
+
+async def test_a_request_id_is_separate_for_each_user(
+    ask_assistant, get_used_credits, create_member
+):
+    other_member = await create_member()
+    await ask_assistant(**MEAL_REQUEST)
+
+    await ask_assistant(**MEAL_REQUEST, user=other_member)
+
+    assert (await get_used_credits(), await get_used_credits(other_member)) == (10, 10)
+
+
+async def test_a_repeated_request_id_is_charged_once_and_run_twice(
+    ask_assistant, get_used_credits, provider
+):
+    responses = [await ask_assistant(**MEAL_REQUEST) for _ in range(4)]
+
+    assert [response.status_code for response in responses] == [200, 200, 409, 409]
+    assert len(provider.requests) == 2
+    assert await get_used_credits() == 10
+
+
+async def test_concurrent_repeats_are_charged_once(ask_assistant, get_used_credits, provider):
+    await asyncio.gather(*(ask_assistant(**MEAL_REQUEST) for _ in range(20)))
+
+    assert len(provider.requests) <= 2
+    assert await get_used_credits() == 10
+
+
+async def test_a_rerun_is_allowed_with_no_credits_left(ask_assistant):
+    for _ in range(9):
+        await ask_assistant(kind="meal")
+    await ask_assistant(**MEAL_REQUEST)
+
+    assert (await ask_assistant(**MEAL_REQUEST)).status_code == 200
+
+
+async def test_refuses_a_rerun_after_ten_minutes(ask_assistant):
+    with time_machine.travel(datetime(2027, 3, 1, 9, tzinfo=UTC)) as clock:
+        await ask_assistant(**MEAL_REQUEST)
+        clock.shift(timedelta(minutes=10, seconds=1))
+
+        assert (await ask_assistant(**MEAL_REQUEST)).json()["code"] == "request_id_used"
+
+
+async def test_refuses_a_request_id_with_another_message(ask_assistant):
+    await ask_assistant(**MEAL_REQUEST, message="Toast")
+
+    response = await ask_assistant(**MEAL_REQUEST, message="Soup")
+
+    assert response.json()["code"] == "request_id_used"
+
+
+async def test_refuses_a_request_id_with_another_photo(ask_assistant, build_photo):
+    await ask_assistant(**MEAL_REQUEST, photo=build_photo((10, 10)))
+
+    response = await ask_assistant(**MEAL_REQUEST, photo=build_photo((20, 20)))
+
+    assert response.json()["code"] == "request_id_used"
+
+
+async def test_refuses_a_rerun_while_the_first_attempt_runs(ask_assistant, provider):
+    first_attempt = await provider.start_paused(ask_assistant(**MEAL_REQUEST))
+
+    response = await ask_assistant(**MEAL_REQUEST)
+    provider.released.set()
+    await first_attempt
+
+    assert response.json()["code"] == "request_in_progress"
+
+
+async def test_charges_a_rerun_of_a_refunded_request(ask_assistant, get_used_credits, provider):
+    provider.response = httpx.Response(500)
+    await ask_assistant(**MEAL_REQUEST)
+    provider.response = None
+
+    await ask_assistant(**MEAL_REQUEST)
+
+    assert await get_used_credits() == 10
+
+
+async def test_erasing_the_user_erases_the_ledger(ask_assistant, session_factory):
+    (await ask_assistant()).raise_for_status()
+
+    async with session_factory.begin() as session:
+        await session.execute(delete(User))
+
+        assert await session.scalar(select(func.count()).select_from(CreditEntry)) == 0
