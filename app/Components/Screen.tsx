@@ -13,7 +13,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './Header';
 
 /** The bottom padding that lets content scroll clear of a floating action. */
-export const FLOATING_ACTION_CLEARANCE = 96;
+const FLOATING_ACTION_CLEARANCE = 96;
+
+/** For the content container of a list in a screen that is not scrollable itself. */
+export const CONTENT_PADDING = { padding: SPACING.lg, paddingTop: SPACING.xs };
 
 interface ScreenFrameProps extends PropsWithChildren {
   title: string;
@@ -76,7 +79,7 @@ export function Screen({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.lg, ...CONTENT_PADDING },
   clearance: { paddingBottom: FLOATING_ACTION_CLEARANCE },
   footer: {
     gap: SPACING.sm,

@@ -1,6 +1,7 @@
 import { workoutPlanCollection } from '@Services/Storage/collections/planCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { buildSessionSaves } from '@Stores/sessionRecords';
+import { screen } from '@testing-library/react-native';
 import { generateTestDraft } from '@Tests/support/planFactories';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';
 import { buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';
@@ -40,4 +41,14 @@ test.each([
 
   const sets = readStoredSessions(services).getUnfinished()?.exercises[0]?.sets;
   expect(sets?.map(({ weightKg }) => weightKg)).toEqual(expectedWeights);
+});
+
+test("the editor shows a member's adapted weight", async () => {
+  await renderSignedInApp({ tier: 'member', records: buildRecords() });
+  await openTab('Workouts');
+
+  await pressControl('View Full body A');
+  await pressControl('Edit workout');
+
+  expect(screen.getByLabelText('Barbell back squat, set 1 weight')).toHaveDisplayValue('62.5');
 });

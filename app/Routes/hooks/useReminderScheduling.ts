@@ -1,5 +1,9 @@
 import { useServices } from '@Contexts/ServicesContext';
-import { MAX_PENDING_REMINDERS, planReminders } from '@Domain/Schedule/planReminders';
+import {
+  MAX_PENDING_REMINDERS,
+  planReminders,
+  type Reminder,
+} from '@Domain/Schedule/planReminders';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { usePreferences } from '@Hooks/usePreferences';
@@ -7,7 +11,8 @@ import { useRecords } from '@Hooks/useRecords';
 import { useSessions } from '@Hooks/useSessions';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
-import { useEffect } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
 
 /** Keeps the pending notifications equal to the upcoming shifts and workouts. */
 export function useReminderScheduling(): void {
@@ -19,6 +24,7 @@ export function useReminderScheduling(): void {
   // Also changes with the time zone.
   const formatters = useFormatters();
   const today = useToday();
+  const scheduledRemindersRef = useRef<Reminder[]>(undefined);
 
   useEffect(() => {
     const reminders = planReminders({
@@ -30,7 +36,11 @@ export function useReminderScheduling(): void {
       workoutReminderMinutes,
       timestamp: clock.getTime(),
     });
+    // Logging a set changes `sessions` but no reminder.
+    if (isEqual(reminders, scheduledRemindersRef.current)) return;
+    scheduledRemindersRef.current = reminders;
     push.schedule(reminders).catch((error) => {
+      scheduledRemindersRef.current = undefined;
       console.error('push.schedule failed', error);
       showErrorMessage("Your reminders couldn't be updated.");
     });

@@ -4,7 +4,7 @@ import { EmptyState } from '@Components/EmptyState';
 import { Column } from '@Components/Layout';
 import { ListRow } from '@Components/ListRow';
 import { LoadingState } from '@Components/LoadingState';
-import { Screen } from '@Components/Screen';
+import { CONTENT_PADDING, Screen } from '@Components/Screen';
 import { SPACING } from '@Constants/Theme';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
@@ -54,7 +54,7 @@ export function ExerciseProgressScreen({
       <FlashList
         data={results}
         keyExtractor={(result) => result.sessionId}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={CONTENT_PADDING}
         ListHeaderComponent={
           <Column gap="lg">
             <ProgressChart results={results} measure={exercise.measure} isComplete={isComplete} />
@@ -78,6 +78,5 @@ export function ExerciseProgressScreen({
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SPACING.lg, paddingTop: SPACING.xs },
   item: { paddingTop: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import { SwitchRow } from '@Components/SwitchRow';
 import { useServices } from '@Contexts/ServicesContext';
 import { DEFAULT_SESSION_TITLE, hasStarted } from '@Domain/Workouts/session';
 import { createBlankSession } from '@Domain/Workouts/Sessions/sessionForm';
+import { useAdaptSession } from '@Hooks/useAdaptSession';
 import { useNow } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
 import type { ScreenProps } from '@Types/routes';
@@ -27,9 +28,11 @@ export function SessionEditorScreen({
   const today = getDatePart(now);
   const sessions = useSessions();
   const { history } = useExerciseHistory();
-  const [editedSession] = useState(() =>
-    'sessionId' in params ? sessions.getById(params.sessionId) : undefined,
-  );
+  const adaptSession = useAdaptSession();
+  const [editedSession] = useState(() => {
+    const session = 'sessionId' in params ? sessions.getById(params.sessionId) : undefined;
+    return session && adaptSession(session);
+  });
   const date = 'date' in params ? params.date : today;
   const [initialSession] = useState(
     () => editedSession ?? createBlankSession(generateId(), date, now),

@@ -4,7 +4,7 @@ import { Caption } from '@Components/Caption';
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
 import { Column } from '@Components/Layout';
-import { Screen } from '@Components/Screen';
+import { CONTENT_PADDING, Screen } from '@Components/Screen';
 import { SessionCard } from '@Components/SessionCard';
 import { SPACING } from '@Constants/Theme';
 import type { Session } from '@Domain/Workouts/session';
@@ -85,13 +85,12 @@ export function WorkoutHistoryScreen({
         ListHeaderComponent={WeeklyWorkoutChart}
         onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
         onEndReachedThreshold={2}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={CONTENT_PADDING}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SPACING.lg, paddingTop: SPACING.xs },
   item: { paddingTop: SPACING.sm },
 });

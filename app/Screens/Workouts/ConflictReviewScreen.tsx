@@ -2,14 +2,12 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
-import { Screen } from '@Components/Screen';
-import { SPACING } from '@Constants/Theme';
+import { CONTENT_PADDING, Screen } from '@Components/Screen';
 import type { Session } from '@Domain/Workouts/session';
 import { MoveSheet } from '@Screens/Sessions/Components/MoveSheet';
 import { FlashList } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ProposalCard } from './Components/ProposalCard';
 import { useConflictReview } from './hooks/useConflictReview';
@@ -54,7 +52,7 @@ export function ConflictReviewScreen({
         <FlashList
           data={proposals}
           keyExtractor={({ session }) => session.id}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={CONTENT_PADDING}
           ListHeaderComponent={
             <AppText color="secondaryText">
               Nothing moves until you accept. Skip leaves a workout where it is.
@@ -76,5 +74,3 @@ export function ConflictReviewScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { padding: SPACING.lg, paddingTop: SPACING.xs } });

@@ -6,6 +6,7 @@ import { useFormatters } from '@Hooks/useDeviceState';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { getTintColor } from '@Utils/colors';
 import type { IsoDate } from '@Utils/dates';
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -26,6 +27,7 @@ interface DayCellProps {
   actions?: SelectionActions;
 }
 
+// Any write rebuilds all blocks, so props are compared by value.
 export const DayCell = memo(function DayCell({
   date,
   blocks = [],
@@ -66,7 +68,7 @@ export const DayCell = memo(function DayCell({
       )}
     </Touchable>
   );
-});
+}, isEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {
