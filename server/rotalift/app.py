@@ -11,6 +11,8 @@ from redis.asyncio import Redis
 
 from rotalift.auth.mailer import Mailer
 from rotalift.body_limits import BodyLimitErrorMiddleware
+from rotalift.challenges.broadcaster import BoardBroadcaster
+from rotalift.challenges.changes import get_channel_name
 from rotalift.database import create_engine, create_session_factory
 from rotalift.error_handlers import register_error_handlers
 from rotalift.resources import Resources
@@ -22,6 +24,7 @@ REDIS_TIMEOUT_SECONDS = 2
 
 def create_app(settings: Settings, mailer: Mailer, ai_client: httpx.AsyncClient) -> FastAPI:
     engine = create_engine(settings)
+    session_factory = create_session_factory(engine)
     redis = Redis.from_url(
         str(settings.redis_url),
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
@@ -33,10 +36,14 @@ def create_app(settings: Settings, mailer: Mailer, ai_client: httpx.AsyncClient)
         key_prefix=f"{settings.redis_key_prefix}:limits",
         connection_pool=redis.connection_pool,
     )
+    board_broadcaster = BoardBroadcaster(
+        session_factory=session_factory, redis=redis, channel_name=get_channel_name(settings)
+    )
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with board_broadcaster.listen_for_changes():
+            yield
         await ai_client.aclose()
         await redis.aclose()
         await engine.dispose()
@@ -46,9 +53,10 @@ def create_app(settings: Settings, mailer: Mailer, ai_client: httpx.AsyncClient)
         settings=settings,
         mailer=mailer,
         ai_client=ai_client,
-        session_factory=create_session_factory(engine),
+        session_factory=session_factory,
         redis=redis,
         rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+        board_broadcaster=board_broadcaster,
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitErrorMiddleware)

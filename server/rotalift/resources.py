@@ -7,6 +7,7 @@ from limits.aio.strategies import RateLimiter
 from redis.asyncio import Redis
 
 from rotalift.auth.mailer import Mailer
+from rotalift.challenges.broadcaster import BoardBroadcaster
 from rotalift.database import SessionFactory
 from rotalift.settings import Settings
 
@@ -19,3 +20,4 @@ class Resources:
     session_factory: SessionFactory
     redis: Redis
     rate_limiter: RateLimiter
+    board_broadcaster: BoardBroadcaster
