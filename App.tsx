@@ -4,6 +4,7 @@ import { AccountProvider } from '@Contexts/AccountProvider';
 import { DeviceStateProvider } from '@Contexts/DeviceStateProvider';
 import { ServicesContext } from '@Contexts/ServicesContext';
 import { StoresProvider } from '@Contexts/StoresProvider';
+import { SyncProvider } from '@Contexts/SyncProvider';
 import { ThemeProvider } from '@Contexts/ThemeProvider';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
@@ -42,9 +43,11 @@ export function App({
                 <DeviceStateProvider>
                   <ThemeProvider>
                     <AccountProvider>
-                      <RootNavigator />
-                      <FlashMessageHost />
-                      {children}
+                      <SyncProvider>
+                        <RootNavigator />
+                        <FlashMessageHost />
+                        {children}
+                      </SyncProvider>
                     </AccountProvider>
                   </ThemeProvider>
                 </DeviceStateProvider>

@@ -1,4 +1,5 @@
 import { useAccountSession } from '@Contexts/AccountProvider';
+import { useSyncScheduler } from '@Contexts/SyncProvider';
 import { useReturnToSignIn } from '@Hooks/useReturnToSignIn';
 import { useNavigation } from '@react-navigation/native';
 import type { ConnectionState } from '@Services/Api/ConnectionMonitor';
@@ -15,16 +16,18 @@ function describeConnection(connection: ConnectionState): string | undefined {
 }
 
 /**
- * Belongs on each screen that uses the server. Retry reloads the account and every query, and
- * calls `onRetry`. An expired session leads to sign-in instead.
+ * Belongs on each screen that uses the server. Retry reloads the account and every query, syncs,
+ * and calls `onRetry`. An expired session or a deleted account leads to its own screen instead.
  */
 export function RetryBanner({ onRetry }: { onRetry?(): void }): React.ReactNode {
   const navigation = useNavigation();
   const session = useAccountSession();
   const queryClient = useQueryClient();
+  const syncScheduler = useSyncScheduler();
   const status = useStore(session.store, (state) => state.status);
   const message = useStore(session.connection.store, describeConnection);
   const retry = useMutation({
+    onMutate: () => syncScheduler?.requestSync(),
     mutationFn: () =>
       Promise.all([session.refreshAccount(), queryClient.invalidateQueries(), onRetry?.()]),
   });
@@ -36,6 +39,15 @@ export function RetryBanner({ onRetry }: { onRetry?(): void }): React.ReactNode 
         tone="warning"
         message="Your sign-in has expired. Everything on this phone is still here."
         action={{ label: 'Sign in again', onPress: () => navigation.navigate('SignIn') }}
+      />
+    );
+  }
+  if (status === 'deleted') {
+    return (
+      <Banner
+        tone="warning"
+        message="This account has been deleted. Its data is still on this phone."
+        action={{ label: 'Keep or erase', onPress: () => navigation.navigate('DeleteAccount') }}
       />
     );
   }

@@ -1,7 +1,8 @@
 import type { Client } from '@Generated/client';
-import { getAccount, verifyCode } from '@Generated/sdk.gen';
+import { deleteAccount, getAccount, verifyCode } from '@Generated/sdk.gen';
 import type { Account, VerifyRequest } from '@Generated/types.gen';
 import { createAccountClient, createPublicClient } from '@Services/Api/apiClients';
+import { getErrorCode } from '@Services/Api/apiErrors';
 import { ConnectionMonitor } from '@Services/Api/ConnectionMonitor';
 import { TokenSource } from '@Services/Api/TokenSource';
 import { openTokenStorage } from '@Services/Api/tokenStorage';
@@ -18,6 +19,8 @@ import { GUEST_OWNER_ID, type RecordStores } from './RecordStores';
 
 /** While `expired` (sign in again) or `deleted`, the account's records stay open. */
 export type SessionStatus = 'signedOut' | CachedAccount['status'];
+
+export type LocalDataChoice = 'keep' | 'erase';
 
 const END_CODES = {
   signedIn: undefined,
@@ -65,6 +68,8 @@ export class AccountSession {
     const cachedAccount = this.buildCachedAccount(account);
     await openTokenStorage(this.services.secureStorage, account.id).writeTokens(tokens);
 
+    // No later sign-in could open a deleted account's records, so they are kept as the guest's.
+    if (this.isReplacingDeletedAccount(account)) this.closeDeletedAccount('keep');
     const isGuest = this.store.getState().status === 'signedOut';
     if (isGuest && this.stores.hasRecords(GUEST_OWNER_ID) && (await confirmMove())) {
       this.stores.moveRecords(GUEST_OWNER_ID, account.id);
@@ -76,6 +81,18 @@ export class AccountSession {
   /** Hides the account's records without deleting any. Works offline. */
   signOut(): void {
     this.switchOwner(GUEST_OWNER_ID);
+  }
+
+  /** Deletes the account unless it is already deleted, applies `choice` and signs out. */
+  async deleteAccount(choice: LocalDataChoice): Promise<void> {
+    const { client, tokenSource } = this.store.getState();
+    try {
+      await deleteAccount({ client });
+    } catch (error) {
+      if (getErrorCode(error) !== 'account_deleted') throw error;
+    }
+    tokenSource.endSession('account_deleted');
+    if (this.store.getState().client === client) this.closeDeletedAccount(choice);
   }
 
   /** Reads GET /me again. A failure shows in the retry banner instead of rejecting. */
@@ -101,6 +118,19 @@ export class AccountSession {
     } finally {
       this.changeMutex.release();
     }
+  }
+
+  /** An email address gets a new account id only after a deletion. */
+  private isReplacingDeletedAccount({ id, email }: Account): boolean {
+    const { status, account } = this.store.getState();
+    return status === 'deleted' || (account?.email === email && account.id !== id);
+  }
+
+  private closeDeletedAccount(choice: LocalDataChoice): void {
+    const { ownerId } = this.stores.activeOwnerStore.getState();
+    if (choice === 'keep') this.stores.moveRecords(ownerId, GUEST_OWNER_ID);
+    else this.stores.eraseLocalData(ownerId);
+    this.signOut();
   }
 
   private isActiveClient(client: Client): boolean {

@@ -1,9 +1,16 @@
 import type { ClockService } from '@Services/Clock/ClockService';
 import type { Collection, StoredRecord } from '@Services/Storage/Collection';
+import { cachedAccountCollection } from '@Services/Storage/collections/accountCollections';
 import {
   ACTIVE_OWNER_RECORD_ID,
   activeOwnerCollection,
 } from '@Services/Storage/collections/preferenceCollections';
+import {
+  patternCollection,
+  paySettingsCollection,
+  shiftCollection,
+  workplaceCollection,
+} from '@Services/Storage/collections/scheduleCollections';
 import { createRecordReader, type RecordReader } from '@Services/Storage/RecordReader';
 import { RecordStorage } from '@Services/Storage/RecordStorage';
 import type { RecordTable } from '@Services/Storage/RecordTable';
@@ -13,6 +20,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { buildSaves, type RecordChange } from './recordChanges';
 
 export const GUEST_OWNER_ID = 'guest';
+
+/** Children first, so that an interrupted erasure leaves no record without its parent. */
+const WORK_COLLECTIONS = [
+  shiftCollection,
+  patternCollection,
+  workplaceCollection,
+  paySettingsCollection,
+];
 
 /** The storages of one account or of the guest, named after the collection scopes. */
 export interface OwnerStorages {
@@ -81,7 +96,9 @@ export class RecordStores {
   getOwnerStorages(ownerId: string): OwnerStorages {
     const storages = this.storagesByOwnerId.get(ownerId) ?? {
       ownerId,
-      account: this.openStorage(this.services.storage.openAccountStorage(ownerId), ''),
+      account: this.openStorage(this.services.storage.openAccountStorage(ownerId), '', () =>
+        this.getClockOffset(ownerId),
+      ),
       deviceAccount: this.openStorage(this.deviceKeyValues, `owner/${ownerId}/`),
     };
     this.storagesByOwnerId.set(ownerId, storages);
@@ -110,9 +127,29 @@ export class RecordStores {
       source.account.eraseRecords();
       source.deviceAccount.eraseRecords();
     } finally {
-      // The tables were replaced, so subscribers must obtain them again.
-      this.activeOwnerStore.setState((storages) => ({ ...storages }));
+      this.notifyTablesReplaced();
     }
+  }
+
+  /** Erases the records of `ownerId`, and the device's shifts and pay. Other owners keep theirs. */
+  eraseLocalData(ownerId: string): void {
+    const { account, deviceAccount } = this.getOwnerStorages(ownerId);
+    try {
+      account.eraseRecords();
+      deviceAccount.eraseRecords();
+      WORK_COLLECTIONS.forEach((collection) => this.deviceStorage.eraseCollection(collection));
+    } finally {
+      this.notifyTablesReplaced();
+    }
+  }
+
+  /** Makes subscribers obtain their tables again. */
+  private notifyTablesReplaced(): void {
+    this.activeOwnerStore.setState((storages) => ({ ...storages }));
+  }
+
+  private getClockOffset(ownerId: string): number {
+    return this.getReader(cachedAccountCollection).getById(ownerId)?.clockOffset ?? 0;
   }
 
   private getCurrentRecord({ collection, id }: RecordChange): StoredRecord | null {
@@ -131,11 +168,15 @@ export class RecordStores {
     return storage.getTable(collection);
   }
 
-  private openStorage(storage: KeyValueStorage, keyPrefix: string): RecordStorage {
+  private openStorage(
+    storage: KeyValueStorage,
+    keyPrefix: string,
+    getClockOffset = (): number => 0,
+  ): RecordStorage {
     return new RecordStorage({
       storage,
       keyPrefix,
-      getTime: () => this.services.clock.getTime(),
+      getTime: () => this.services.clock.getTime() + getClockOffset(),
       // Records are parsed during render, where React forbids a state update.
       onUnreadableKey: (key) =>
         queueMicrotask(() =>

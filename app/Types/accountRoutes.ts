@@ -2,6 +2,8 @@ export type AccountRouteParams = {
   SignIn: undefined;
   Account: undefined;
   DisplayName: undefined;
+  DeleteAccount: undefined;
+  Sync: undefined;
   Subscription: undefined;
   Privacy: undefined;
   About: undefined;

@@ -7,16 +7,18 @@ import { omit } from 'es-toolkit';
 
 import { buildAccount, buildEntitlement, TEST_EMAIL } from './accountFactories';
 import { type FakeApi, FakeApiError, type FakeRequest } from './FakeApi';
+import { FakeSyncServer } from './FakeSyncServer';
 
 export const TEST_CODE = '123456';
 const ACCESS_TOKEN_SECONDS = 900;
 
-/** The sign-in, account and trial routes of `FakeApi`. */
+/** The sign-in, account, trial and sync routes of `FakeApi`. */
 export class FakeAccountServer {
   /** Clear a map to make the server refuse those tokens. */
   readonly accessTokens = new Map<string | undefined, Account>();
   readonly refreshTokens = new Map<string, Account>();
   readonly deletedAccountIds = new Set<string>();
+  readonly syncServer: FakeSyncServer;
   /** The server's clock minus the phone's, in milliseconds. */
   clockOffset = 0;
 
@@ -26,12 +28,17 @@ export class FakeAccountServer {
     private readonly api: FakeApi,
     private readonly clock: ClockService,
   ) {
+    this.syncServer = new FakeSyncServer(api, (request) => this.authenticateRequest(request));
     this.addAuthRoutes();
     this.addAccountRoute('GET /me', () => ({}));
     this.addAccountRoute('PATCH /me', (_account, body) => body);
     this.addAccountRoute('PATCH /me/consent', ({ consent }, body) => ({
       consent: { ...consent, ...omit(body, ['aiProviderName']) },
     }));
+    this.addAccountRoute('DELETE /sync/records', (account) => {
+      this.syncServer.eraseRecords(account);
+      return { consent: { ...account.consent, sync: false } };
+    });
     this.addAccountRoute('POST /trial', ({ entitlement }) => {
       if (entitlement.trialUsed) throw new FakeApiError(409, 'trial_used');
       return { entitlement: buildEntitlement('trial', this.getTime()) };
@@ -46,6 +53,12 @@ export class FakeAccountServer {
     const account = this.accountsByEmail.get(email) ?? buildAccount({ email });
     this.accountsByEmail.set(email, account);
     return account;
+  }
+
+  /** The next sign-in with its email creates a new account. */
+  deleteAccount(account = this.getAccount()) {
+    this.deletedAccountIds.add(account.id);
+    this.accountsByEmail.delete(account.email);
   }
 
   /** Returns the caller's account, or refuses as the server does. */
@@ -66,6 +79,9 @@ export class FakeAccountServer {
     this.api.handleRoute('POST /auth/sign-out', ({ body }) => {
       this.refreshTokens.delete(body.refreshToken);
     });
+    this.api.handleRoute('DELETE /account', (request) =>
+      this.deleteAccount(this.authenticateRequest(request)),
+    );
   }
 
   private addAccountRoute(

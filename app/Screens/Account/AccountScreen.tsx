@@ -1,4 +1,3 @@
-import { Banner } from '@Components/Banner';
 import { Column } from '@Components/Layout';
 import { ListRow } from '@Components/ListRow';
 import { RetryBanner } from '@Components/RetryBanner';
@@ -14,7 +13,6 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): React.Rea
   return (
     <Screen title="Account">
       <RetryBanner />
-      {status === 'deleted' && <Banner tone="warning" message="This account has been deleted." />}
       <Column gap="sm">
         <ListRow icon="mail-outline" title="Email" subtitle={account?.email} />
         <ListRow
@@ -24,7 +22,18 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): React.Rea
           onPress={() => navigation.navigate('DisplayName')}
         />
       </Column>
-      <SignOutRow />
+      {/* Signing out of a deleted account would hide its records permanently. */}
+      {status !== 'deleted' && (
+        <Column gap="sm">
+          <SignOutRow />
+          <ListRow
+            isDestructive
+            icon="trash-outline"
+            title="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Column>
+      )}
     </Screen>
   );
 }

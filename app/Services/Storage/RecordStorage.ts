@@ -1,11 +1,14 @@
 import { attempt } from 'es-toolkit';
 
+import { ChangeQueue } from './ChangeQueue';
 import type { Collection, StoredRecord } from './Collection';
 import { TOMBSTONE_PARTITION } from './KeyIndex';
 import { RecordTable, type TableContext } from './RecordTable';
+import type { KeyValueStorage } from './StorageService';
 
 export const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
+const UNREADABLE_PREFIX_PATTERN = /^(unreadable\/\d+\/)+/;
 
 export class NewerFormatError extends Error {
   constructor(storedVersion: string) {
@@ -20,9 +23,13 @@ function readUpdatedAt(value: string): number | undefined {
 
 /** The record tables under one key prefix of a key-value storage. */
 export class RecordStorage {
+  readonly keyValues: KeyValueStorage;
+  readonly changeQueue: ChangeQueue;
   private readonly tables = new Map<string, RecordTable<StoredRecord>>();
 
   constructor(private readonly context: TableContext) {
+    this.keyValues = context.storage;
+    this.changeQueue = new ChangeQueue(context.storage);
     const storedVersion = context.storage.getString(FORMAT_VERSION_KEY);
     if (storedVersion === undefined) {
       context.storage.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
@@ -32,16 +39,28 @@ export class RecordStorage {
   }
 
   getTable<Item extends StoredRecord>(collection: Collection<Item>): RecordTable<Item> {
-    const table = this.tables.get(collection.name) ?? new RecordTable(collection, this.context);
+    const table =
+      this.tables.get(collection.name) ??
+      new RecordTable(collection, this.context, this.changeQueue);
     this.tables.set(collection.name, table);
     return table as RecordTable<Item>;
   }
 
-  /** Removes every record and tombstone. Tables obtained earlier must not be used again. */
+  /** Removes all records and sync state. Tables obtained earlier must not be used again. */
   eraseRecords(): void {
     const { storage, keyPrefix } = this.context;
     this.tables.clear();
+    this.changeQueue.clearCache();
     for (const key of this.listKeys()) storage.remove(keyPrefix + key);
+  }
+
+  /** Also removes its unreadable values. A table obtained earlier must not be used again. */
+  eraseCollection({ name }: Collection<StoredRecord>): void {
+    const { storage, keyPrefix } = this.context;
+    this.tables.delete(name);
+    this.listKeys()
+      .filter((key) => key.replace(UNREADABLE_PREFIX_PATTERN, '').startsWith(`${name}/`))
+      .forEach((key) => storage.remove(keyPrefix + key));
   }
 
   hasRecords(): boolean {
@@ -49,13 +68,15 @@ export class RecordStorage {
   }
 
   /**
-   * Copies the records of every collection in `source`, without its tombstones. Of two entries with
-   * one id, the newer wins. Tables obtained earlier must not be used again.
+   * Copies and queues the records of `source`, without its tombstones. Of two entries with one
+   * id, the newer wins. Tables obtained earlier must not be used again.
    */
   importRecords(source: RecordStorage): void {
     const { storage, keyPrefix } = source.context;
     this.tables.clear();
     for (const key of source.listRecordKeys()) {
+      const [collection = '', , id = ''] = key.split('/');
+      this.changeQueue.addChange({ collection, id });
       this.importValue(key, storage.getString(keyPrefix + key) ?? '');
     }
   }

@@ -1,6 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { ChangeQueue } from './ChangeQueue';
 import type { Collection, StoredRecord } from './Collection';
 import { KeyIndex, TOMBSTONE_PARTITION, UNDATED_PARTITION } from './KeyIndex';
 import type { KeyValueStorage } from './StorageService';
@@ -29,6 +30,7 @@ export class RecordTable<Item extends StoredRecord> {
   constructor(
     private readonly collection: Collection<Item>,
     private readonly context: TableContext,
+    private readonly changeQueue: ChangeQueue,
   ) {
     this.entrySchema = z.object({ updatedAt: z.number(), record: collection.schema.nullable() });
   }
@@ -52,14 +54,23 @@ export class RecordTable<Item extends StoredRecord> {
     return this.entryCache.get(id);
   }
 
+  /** Like `getEntry`, but caches nothing, so that a pass over every record holds no memory. */
+  peekEntry(id: string): Entry<Item> | undefined {
+    const partition = this.getIndex().getPartition(id);
+    if (partition === undefined) return undefined;
+    return this.entryCache.get(id) ?? this.readEntry(partition, id);
+  }
+
   /** Saves a local edit, or a deletion if `record` is null. */
   writeRecord(id: string, record: Item | null): void {
     const previousUpdatedAt = this.getEntry(id)?.updatedAt ?? 0;
     const updatedAt = Math.max(this.context.getTime(), previousUpdatedAt + 1);
+    // Queued first, so that a crash cannot leave an edit that is never sent.
+    this.changeQueue.addChange({ collection: this.collection.name, id });
     this.writeEntry(id, { updatedAt, record });
   }
 
-  /** Saves `entry` with its own `updatedAt`. */
+  /** Saves `entry` with its own `updatedAt`, without queueing it. Throws ZodError if invalid. */
   writeEntry(id: string, entry: Entry<Item>): void {
     const { storage } = this.context;
     const index = this.getIndex();
@@ -78,7 +89,7 @@ export class RecordTable<Item extends StoredRecord> {
       // The new key is written first. After a crash in between, loadIndex keeps the newer one.
       storage.set(this.buildKey(partition, id), value);
       index.setPartition(id, partition);
-      this.entryCache.set(id, JSON.parse(value));
+      this.entryCache.delete(id);
       if (previousPartition !== undefined && previousPartition !== partition) {
         storage.remove(this.buildKey(previousPartition, id));
       }

@@ -1,3 +1,41 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["sync"])
+from fastapi import APIRouter, Query
+
+from rotalift.accounts.schemas import Account
+from rotalift.accounts.service import build_account
+from rotalift.auth.dependencies import CurrentUser
+from rotalift.dependencies import AppResources, DatabaseSession
+from rotalift.sync.records.fields import MAX_SAFE_INTEGER
+from rotalift.sync.schemas import MAX_BATCH_SIZE, PullResponse, PushRequest, PushResponse
+from rotalift.sync.service import erase_records, list_changes, store_changes
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.post("/push")
+async def push_changes(
+    body: PushRequest, user: CurrentUser, session: DatabaseSession
+) -> PushResponse:
+    """Store each valid change that is later than the stored version. Safe to repeat."""
+    return await store_changes(session=session, user=user, changes=body.changes)
+
+
+@router.get("/pull")
+async def pull_changes(
+    user: CurrentUser,
+    session: DatabaseSession,
+    since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
+    limit: Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)] = MAX_BATCH_SIZE,
+) -> PullResponse:
+    """List the records that changed after the revision `since`, oldest change first."""
+    return await list_changes(session=session, user=user, since=since, limit=limit)
+
+
+@router.delete("/records")
+async def erase_synced_records(
+    user: CurrentUser, session: DatabaseSession, resources: AppResources
+) -> Account:
+    """Turn sync off and erase the server's copy."""
+    await erase_records(session=session, user=user)
+    return build_account(settings=resources.settings, user=user)

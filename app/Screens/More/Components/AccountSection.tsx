@@ -1,9 +1,25 @@
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
 import { useAccount } from '@Hooks/useAccount';
+import { useSyncSummary } from '@Hooks/useSyncSummary';
 import { useTierSummary } from '@Hooks/useTierSummary';
 import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '@Utils/text';
+
+function SyncRow(): React.ReactNode {
+  const navigation = useNavigation();
+  const { title, detail, warning } = useSyncSummary();
+
+  return (
+    <ListRow
+      icon="sync-outline"
+      title="Sync"
+      subtitle={joinDetails(title, detail)}
+      warning={warning}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}
 
 export function AccountSection(): React.ReactNode {
   const navigation = useNavigation();
@@ -27,6 +43,7 @@ export function AccountSection(): React.ReactNode {
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
+      {account && <SyncRow />}
       <ListRow
         icon="ribbon-outline"
         title="Subscription"

@@ -1,0 +1,53 @@
+import { createSyncedPhone, listServerTitles } from '@Tests/support/syncFactories';
+import { noop } from 'es-toolkit';
+
+test('records kept after a deletion are uploaded to a new account', async () => {
+  const phone = await createSyncedPhone();
+  phone.saveEvent('Dentist');
+  await phone.runSync();
+  await phone.session.deleteAccount('keep');
+
+  await phone.signIn();
+  await phone.runSync();
+
+  expect(listServerTitles(phone.services)).toEqual(['Dentist']);
+});
+
+test('an expired phone keeps its records if the account was deleted before it signs in', async () => {
+  const phone = await createSyncedPhone();
+  phone.saveEvent('Dentist');
+  phone.session.store.getState().tokenSource.endSession('session_expired');
+  phone.services.accountServer.deleteAccount();
+
+  await phone.signIn();
+
+  expect(phone.listTitles()).toEqual(['Dentist']);
+});
+
+test("erasing keeps another account's records", async () => {
+  const phone = await createSyncedPhone();
+  phone.saveEvent('Dentist');
+  await phone.signIn('other@example.com');
+
+  await phone.session.deleteAccount('erase');
+
+  await phone.signIn();
+  expect(phone.listTitles()).toEqual(['Dentist']);
+});
+
+test('keeping can be repeated after a failed write', async () => {
+  const phone = await createSyncedPhone();
+  phone.saveEvent('Dentist');
+  phone.services.storage.onWrite = (key) => {
+    if (key.startsWith('event/')) throw new Error('disk full');
+  };
+  await expect(phone.session.deleteAccount('keep')).rejects.toThrow('disk full');
+  phone.services.storage.onWrite = noop;
+
+  await phone.session.deleteAccount('keep');
+
+  expect([phone.session.store.getState().status, phone.listTitles()]).toEqual([
+    'signedOut',
+    ['Dentist'],
+  ]);
+});

@@ -1,0 +1,34 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rotalift.accounts.models import User
+from rotalift.auth.models import RefreshToken, SignInCode
+from rotalift.deletion.locking import lock_active_user
+
+
+async def mark_user_deleted(*, session: AsyncSession, user: User) -> None:
+    """Revoke the user's tokens and free the email address. `erase_user` removes the rest."""
+    await lock_active_user(session=session, user=user)
+    await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    await session.execute(delete(RefreshToken).where(RefreshToken.user_id == user.id))
+    user.deleted_at = datetime.now(UTC)
+    user.email = None
+    user.display_name = None
+
+
+async def list_deleted_user_ids(*, session: AsyncSession) -> list[UUID]:
+    return list(await session.scalars(select(User.id).where(User.deleted_at.is_not(None))))
+
+
+async def erase_user(*, session: AsyncSession, user_id: UUID) -> None:
+    """The foreign keys to `users` cascade to every other table."""
+    await session.execute(delete(User).where(User.id == user_id, User.deleted_at.is_not(None)))
+
+
+async def purge_expired_credentials(*, session: AsyncSession) -> None:
+    now = datetime.now(UTC)
+    await session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+    await session.execute(delete(RefreshToken).where(RefreshToken.expires_at <= now))

@@ -1,0 +1,6 @@
+from rotalift.errors import ApiError
+
+
+class SyncConsentRequiredError(ApiError):
+    status_code = 403
+    code = "sync_consent_required"

@@ -1,0 +1,1 @@
+"""The records that sync. syncedCollections.test.ts compares them with the app's schemas."""
