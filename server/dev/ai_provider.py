@@ -55,7 +55,11 @@ def build_workout_change(document: Json) -> Json:
 
 def build_plan_change(document: Json) -> Json:
     scheme = {"setCount": 3, "minReps": 8, "maxReps": 12, "restSeconds": 90}
-    exercises = [{"exerciseId": exercise["id"], **scheme} for exercise in document["exercises"]]
+    exercises = [
+        {"exerciseId": exercise["id"], **scheme}
+        for exercise in document["exercises"]
+        if exercise["measure"] == "reps"
+    ]
     workouts = [
         {"title": "Strength A", "exercises": exercises[::4][:4]},
         {"title": "Strength B", "exercises": exercises[1::4][:4]},

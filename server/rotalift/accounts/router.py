@@ -3,7 +3,8 @@ from fastapi import APIRouter
 from rotalift.accounts.schemas import Account, AccountUpdate, ConsentUpdate
 from rotalift.accounts.service import apply_consent_update, build_account
 from rotalift.auth.dependencies import CurrentUser
-from rotalift.dependencies import AppResources
+from rotalift.challenges.consent import withdraw_unconsented_scores
+from rotalift.dependencies import AppResources, DatabaseSession
 
 router = APIRouter(tags=["accounts"])
 
@@ -23,7 +24,8 @@ async def update_account(
 
 @router.patch("/me/consent")
 async def update_consent(
-    body: ConsentUpdate, user: CurrentUser, resources: AppResources
+    body: ConsentUpdate, user: CurrentUser, session: DatabaseSession, resources: AppResources
 ) -> Account:
     apply_consent_update(user=user, update=body)
+    await withdraw_unconsented_scores(session=session, user=user)
     return build_account(settings=resources.settings, user=user)

@@ -21,10 +21,10 @@ WeightUnit = Literal["kg", "lb"]
 
 class RequestKind(StrEnum):
     REPLY = "reply"
-    CHANGE = "change"
     MEAL = "meal"
     ROSTER = "roster"
     SCHEDULE = "schedule"
+    CHANGE = "change"
     PLAN = "plan"
 
 

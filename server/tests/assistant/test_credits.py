@@ -6,7 +6,7 @@ from uuid import uuid4
 import httpx
 import pytest
 import time_machine
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, event, func, select
 
 from rotalift.accounts.models import User
 from rotalift.assistant.models import CreditEntry
@@ -139,3 +139,13 @@ async def test_erasing_the_user_erases_the_ledger(ask_assistant, session_factory
         await session.execute(delete(User))
 
         assert await session.scalar(select(func.count()).select_from(CreditEntry)) == 0
+
+
+async def test_reading_the_credits_takes_one_statement(get_used_credits, session_factory):
+    executions = []
+    engine = session_factory.kw["bind"].sync_engine
+    event.listen(engine, "before_cursor_execute", lambda *arguments: executions.append(arguments))
+
+    await get_used_credits()
+
+    assert len(executions) == 1
