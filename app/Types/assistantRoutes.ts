@@ -1,1 +1,14 @@
-export type AssistantRouteParams = { Assistant: undefined };
+import type { MealChange, RosterChange } from '@Generated/types.gen';
+
+export type AssistantRouteParams = {
+  /** `photoUri` is the photo attached to the draft. */
+  Assistant: { photoUri: string | null } | undefined;
+  PhotoCapture: undefined;
+  MealReview: {
+    messageId: string;
+    date: string;
+    slot: NonNullable<MealChange['slot']>;
+    foods: MealChange['foods'];
+  };
+  RosterReview: { messageId: string; change: RosterChange };
+};

@@ -12,3 +12,16 @@ test('starting the trial gives the trial tier, ending 14 days later', async () =
   expect(await screen.findByText('Workout trial')).toBeOnTheScreen();
   expect(screen.getByText('Ends Mar 15, 2027')).toBeOnTheScreen();
 });
+
+test('after starting the trial, the assistant still shows Upgrade', async () => {
+  await renderSignedInApp({ tier: 'free' });
+  await openMoreRow('Subscription');
+  await pressControl('Start trial');
+  await screen.findByText('Workout trial');
+
+  await pressControl('Back');
+  await openMoreRow('Assistant');
+
+  expect(await screen.findByRole('button', { name: 'Upgrade' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});

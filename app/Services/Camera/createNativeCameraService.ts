@@ -1,5 +1,23 @@
-import type { CameraService } from '@Services/Camera/CameraService';
+import { Camera } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import type { CameraService } from './CameraService';
+import { NativeViewfinder } from './NativeViewfinder';
+import { deleteLeftoverPhotos, deletePhoto, preparePhoto } from './photoFiles';
 
 export function createNativeCameraService(): CameraService {
-  return {};
+  deleteLeftoverPhotos();
+  return {
+    Viewfinder: NativeViewfinder,
+    hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
+    requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+    openSettings: () => Linking.openSettings(),
+    async choosePhoto() {
+      const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+      return asset && preparePhoto(asset.uri);
+    },
+    createPhotoPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+    deletePhoto,
+  };
 }

@@ -17,7 +17,7 @@ export function AiSharingChoice(): React.ReactNode {
       subtitle={
         isUnavailable
           ? 'AI tools are unavailable right now, so nothing is shared.'
-          : `Sends your assistant messages, the photos you choose and related details to ${providerName ?? 'an outside AI provider'}.`
+          : `Sends your assistant messages, the photos you choose, the date, your language, and your workout profile, exercises and planned workouts to ${providerName ?? 'an outside AI provider'}. Never your saved shifts or pay.`
       }
     />
   );

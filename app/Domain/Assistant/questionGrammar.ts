@@ -1,0 +1,123 @@
+/** The English that rule-based answers understand. `PERIOD` stands for a phrase like "this week". */
+
+export type Topic =
+  'hours' | 'pay' | 'shifts' | 'nextShift' | 'nextDayOff' | 'nextWorkout' | 'nutrition' | 'water';
+
+export interface Period {
+  unit: 'day' | 'week' | 'month' | 'pay period';
+  offset: -1 | 0 | 1;
+}
+
+/** Each pattern is replaced by its key, in this order. */
+export const SYNONYMS = {
+  please:
+    '(can|could|would|do) you|(can|could) i (see|get)|(i want|i need|id like) to (know|see)|pls',
+  much: 'how (much|many)',
+  long: 'how long',
+  when: 'whens|(what|which) (time|days?)',
+  progress: 'how am i doing( on| with| for)?|hows|how (is|are)|so far',
+  left: 'left (to (eat|drink)|over)|to go$|remain(s|ing)?|can i still (eat|have)|still need',
+  next: 'upcoming|coming( up)?|again',
+  until: 'till?',
+  dayoff: 'days? off( work)?|(off|free) days?',
+  workout: 'work(ing)? ?outs?|gym|train(ing)?|lift(ing)?',
+  work: '(back|have|need|scheduled|supposed|due|going) to work|worked|working|on duty',
+  shift: 'shifts',
+  start: 'starts|starting|begins?|clock in',
+  hours: 'hour|hrs?',
+  earnings: 'pay ?(check|cheque|slip|packet)|wages|income|take home|gross',
+  earn: 'earned|earning',
+  make: 'made|making',
+  spend: '(have )?i pay|have i paid',
+  estimated: 'estimate|expected|projected|(after|before) tax(es)?|net',
+  scheduled: 'rostered|booked|planned|due',
+  calories: 'calorie|k?cals?|proteins?|macros|carbs|fat',
+  eaten: 'eat|ate|consumed?',
+  water: 'hydration|fluids?',
+};
+
+export const PERIOD_PHRASES: [pattern: string, period: Period][] = [
+  ['todays?|tonights?|for the day', { unit: 'day', offset: 0 }],
+  ['tomorrows?|tmrw?', { unit: 'day', offset: 1 }],
+  ['yesterdays?', { unit: 'day', offset: -1 }],
+  ['(this|current|for the) (weeks?|wk)', { unit: 'week', offset: 0 }],
+  ['next (weeks?|wk)', { unit: 'week', offset: 1 }],
+  ['(last|previous) (weeks?|wk)', { unit: 'week', offset: -1 }],
+  ['(this|current|for the) months?', { unit: 'month', offset: 0 }],
+  ['next months?', { unit: 'month', offset: 1 }],
+  ['(last|previous) months?', { unit: 'month', offset: -1 }],
+  ['(this|current|for the) ((pay )?periods?|pay cycle)', { unit: 'pay period', offset: 0 }],
+  ['next ((pay )?periods?|pay cycle)', { unit: 'pay period', offset: 1 }],
+  ['(last|previous) ((pay )?periods?|pay cycle)', { unit: 'pay period', offset: -1 }],
+];
+
+/** Words that change no question's meaning. */
+export const FILLER_WORDS =
+  'a am any are be check do does for give got have hello hey hi i im is ive know me much my of ok ' +
+  'please remind show tell thanks the there what whats';
+
+export interface TopicRule {
+  topic: Topic;
+  /** All of these must match. */
+  patterns: RegExp[];
+  /** Any word outside these and the filler words makes it a different question. */
+  words: string;
+  acceptsPeriod(period: Period): boolean;
+}
+
+const isToday = ({ unit, offset }: Period): boolean => unit === 'day' && offset === 0;
+
+export const TOPIC_RULES: TopicRule[] = [
+  {
+    topic: 'hours',
+    patterns: [/hours|(much|long) .*work.*PERIOD/, /PERIOD|work|my|confirmed|scheduled|^hours$/],
+    words:
+      'hours work long did done doing been will scheduled confirmed logged clocked total paid progress put in on',
+    acceptsPeriod: () => true,
+  },
+  {
+    topic: 'pay',
+    patterns: [
+      /earn|pay|much .*(make|paid)|what .*paid/,
+      /PERIOD|earnings|estimated|my|will|have|progress|^pay$/,
+    ],
+    words: 'pay paid earn earnings make money estimated total did will get getting next progress',
+    acceptsPeriod: () => true,
+  },
+  {
+    topic: 'shifts',
+    patterns: [/shift|work|schedule|rota|roster|when .*start|am i (off|on)/, /PERIOD/],
+    words: 'shift work schedule scheduled rota roster when start will on off at',
+    acceptsPeriod: ({ unit }) => unit === 'day' || unit === 'week',
+  },
+  {
+    topic: 'nextShift',
+    patterns: [/shift|work|am i .*\b(on|in)\b/, /next|when|until/],
+    words: 'shift work next when until start scheduled will back at on in long hours days',
+    acceptsPeriod: () => false,
+  },
+  {
+    topic: 'nextDayOff',
+    patterns: [/dayoff|next off|off next/, /next|when|until/],
+    words: 'dayoff off next when until will get long days',
+    acceptsPeriod: () => false,
+  },
+  {
+    topic: 'nextWorkout',
+    patterns: [/workout|session/, /next|when|until|PERIOD/],
+    words: 'workout session day next when until start scheduled will',
+    acceptsPeriod: isToday,
+  },
+  {
+    topic: 'nutrition',
+    patterns: [/calories/, /PERIOD|left|progress|have i (eaten|had)|my calories/],
+    words: 'calories and grams left eaten had did logged intake total count progress still',
+    acceptsPeriod: isToday,
+  },
+  {
+    topic: 'water',
+    patterns: [/water/, /PERIOD|left|progress|(have|did) i|my water|intake/],
+    words: 'water left drink drank drunk had did logged intake total progress still enough',
+    acceptsPeriod: isToday,
+  },
+];

@@ -1,0 +1,70 @@
+import { Button } from '@Components/Button';
+import { FieldRow } from '@Components/Fields/FieldRow';
+import { IconButton } from '@Components/IconButton';
+import { ListRow } from '@Components/ListRow';
+import { RADIUS } from '@Constants/Theme';
+import { useServices } from '@Contexts/ServicesContext';
+import { showErrorMessage } from '@Hooks/flashMessages';
+import { useEditorScreen } from '@Hooks/useEditorScreen';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import type { AttachedPhoto } from '../hooks/useAttachedPhoto';
+
+export function PhotoField({
+  photoUri,
+  setPhotoUri,
+  onEdit,
+}: AttachedPhoto & { onEdit(): void }): React.ReactNode {
+  const { navigate } = useNavigation();
+  const { camera } = useServices();
+  const picker = useMutation({
+    mutationFn: () => camera.choosePhoto(),
+    onError: () => showErrorMessage("That picture couldn't be opened. Try another one."),
+  });
+  useEditorScreen(photoUri !== null);
+
+  const openCamera = (): void => {
+    onEdit();
+    navigate('PhotoCapture');
+  };
+  const openPicker = (): void => {
+    onEdit();
+    picker.mutate(undefined, { onSuccess: (chosenUri) => setPhotoUri(chosenUri ?? null) });
+  };
+
+  if (photoUri === null) {
+    return (
+      <FieldRow>
+        <Button variant="secondary" icon="camera-outline" label="Camera" onPress={openCamera} />
+        <Button
+          variant="secondary"
+          icon="image-outline"
+          label="Pictures"
+          isLoading={picker.isPending}
+          onPress={openPicker}
+        />
+      </FieldRow>
+    );
+  }
+  return (
+    <ListRow
+      leading={
+        <Image
+          accessible
+          accessibilityLabel="Your photo"
+          source={photoUri}
+          cachePolicy="none"
+          style={styles.photo}
+        />
+      }
+      title="Photo attached"
+      subtitle="Shared only when you send it"
+      trailing={<IconButton icon="close" label="Remove photo" onPress={() => setPhotoUri(null)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 48, height: 48, borderRadius: RADIUS.small } });

@@ -1,0 +1,47 @@
+import { buildLoggedSession } from '@Domain/Assistant/workoutChanges';
+import { hasStarted } from '@Domain/Workouts/session';
+import type { LogChange } from '@Generated/types.gen';
+import { useExercises } from '@Hooks/useExercises';
+import { useSessions } from '@Hooks/useSessions';
+import { useSetFormatters } from '@Screens/Sessions/hooks/useSetFormatters';
+import { useFormatStart } from '@Screens/Workouts/hooks/useFormatStart';
+import { buildSessionSaves } from '@Stores/sessionRecords';
+import { toLocalDateTime } from '@Utils/clockTimes';
+import { formatDuration, joinDetails } from '@Utils/text';
+
+import { type ChangeProps, Proposal, STALE_SESSION_WARNING } from './Proposal';
+
+export function LogProposal({ message, change }: ChangeProps<LogChange>): React.ReactNode {
+  const { getExercise } = useExercises();
+  const { formatSets } = useSetFormatters();
+  const formatStart = useFormatStart();
+  const plannedSession = useSessions().getById(change.sessionId ?? '');
+  if (plannedSession && hasStarted(plannedSession)) {
+    return <Proposal message={message} warning={STALE_SESSION_WARNING} />;
+  }
+
+  const reportedAt = toLocalDateTime(message.createdAt);
+  const session = buildLoggedSession(change, { id: message.id, reportedAt, plannedSession });
+  const sessionRow = {
+    label: joinDetails(session.title, formatDuration(session.durationMinutes)),
+    previousValue: plannedSession
+      ? `Planned for ${formatStart(plannedSession.scheduledAt)}`
+      : 'Not logged',
+    value: `Done ${formatStart(session.scheduledAt)}`,
+  };
+  const exerciseRows = session.exercises.map(({ exerciseId, sets }) => {
+    const exercise = getExercise(exerciseId);
+    return { label: exercise.name, value: formatSets(sets, exercise) };
+  });
+
+  return (
+    <Proposal
+      message={message}
+      rows={[sessionRow, ...exerciseRows]}
+      confirmation={{
+        buildChanges: () => buildSessionSaves([session]),
+        undoMessage: 'Workout logged',
+      }}
+    />
+  );
+}

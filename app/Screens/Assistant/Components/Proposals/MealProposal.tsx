@@ -1,0 +1,35 @@
+import { Button } from '@Components/Button';
+import { toPortion } from '@Domain/Assistant/mealReview';
+import { getFoodDate } from '@Domain/Food/foodDate';
+import { getDefaultSlot } from '@Domain/Food/foodLog';
+import type { MealChange } from '@Generated/types.gen';
+import { useNearbyShifts } from '@Hooks/useNearbyShifts';
+import { useNavigation } from '@react-navigation/native';
+import { getDatePart, getTimePart, toLocalDateTime } from '@Utils/clockTimes';
+
+import { useMealProposal } from '../../hooks/useMealProposal';
+import { type ChangeProps, Proposal } from './Proposal';
+
+export function MealProposal({ message, change }: ChangeProps<MealChange>): React.ReactNode {
+  const { navigate } = useNavigation();
+  const buildConfirmation = useMealProposal();
+  const askedAt = toLocalDateTime(message.createdAt);
+  const askedDate = getDatePart(askedAt);
+  const shifts = useNearbyShifts({ startDate: askedDate, endDate: askedDate });
+  const { foods } = change;
+  const target = {
+    date: change.date ?? getFoodDate(askedAt, shifts),
+    slot: change.slot ?? getDefaultSlot(getTimePart(askedAt)),
+  };
+  const confirmation = buildConfirmation(foods.map(toPortion), target);
+
+  return (
+    <Proposal message={message} rows={confirmation.rows} confirmation={confirmation}>
+      <Button
+        variant="text"
+        label="Edit"
+        onPress={() => navigate('MealReview', { ...target, foods, messageId: message.id })}
+      />
+    </Proposal>
+  );
+}

@@ -1,0 +1,44 @@
+import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/Caption';
+import { Column } from '@Components/Layout';
+import { ACCENT_COLOR, RADIUS, SPACING } from '@Constants/Theme';
+import type { ChatMessage } from '@Domain/Assistant/chat';
+import { useFormatStart } from '@Screens/Workouts/hooks/useFormatStart';
+import { toLocalDateTime } from '@Utils/clockTimes';
+import { joinDetails } from '@Utils/text';
+import { StyleSheet, View } from 'react-native';
+
+type QuestionBubbleProps = Pick<ChatMessage, 'text' | 'kind' | 'hasPhoto'> & { createdAt?: number };
+
+export function QuestionBubble({
+  text,
+  kind,
+  hasPhoto,
+  createdAt,
+}: QuestionBubbleProps): React.ReactNode {
+  const formatStart = useFormatStart();
+  const sentText = createdAt === undefined ? 'Sending' : formatStart(toLocalDateTime(createdAt));
+
+  return (
+    <Column accessible gap="xs" style={styles.container}>
+      <View style={styles.bubble}>
+        <AppText selectable color="onSolid">
+          {kind === 'roster' ? `Find the shifts for ${text}` : text}
+        </AppText>
+      </View>
+      <Caption>{joinDetails(hasPhoto && 'With a photo', sentText)}</Caption>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderBottomRightRadius: SPACING.xs,
+    backgroundColor: ACCENT_COLOR,
+  },
+});

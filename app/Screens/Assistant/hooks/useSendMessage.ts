@@ -1,0 +1,79 @@
+import { useServices } from '@Contexts/ServicesContext';
+import { MAX_MESSAGE_LENGTH, type OutgoingMessage } from '@Domain/Assistant/chat';
+import { parseQuestion } from '@Domain/Assistant/parseQuestion';
+import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
+import type { Account } from '@Generated/types.gen';
+import { showErrorMessage } from '@Hooks/flashMessages';
+import { useNavigation } from '@react-navigation/native';
+import { describeApiError } from '@Services/Api/apiErrors';
+import { formatCount } from '@Utils/text';
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
+
+import { ERROR_MESSAGES } from '../assistantErrors';
+import { useAiRequest } from './useAiRequest';
+import { useChatRecords } from './useChatRecords';
+import { useCredits } from './useCredits';
+import { usePayAnswers } from './usePayAnswers';
+import { useScheduleAnswers } from './useScheduleAnswers';
+import { useWellnessAnswers } from './useWellnessAnswers';
+
+interface MessageSender {
+  /** Why the last message was not answered. */
+  error: string | undefined;
+  clearError(): void;
+  /** Answers on the phone if a rule fits, and otherwise asks the AI if `canUseAi`. */
+  sendMessage(message: OutgoingMessage, canUseAi: boolean): void;
+}
+
+function findInputError({ kind, text, photoUri }: OutgoingMessage): string | undefined {
+  if (kind === 'roster' && photoUri === null) return 'Add a photo or screenshot of your roster.';
+  if (kind === 'roster' && text === '') return 'Enter your name as it appears on the roster.';
+  if (text.length <= MAX_MESSAGE_LENGTH) return undefined;
+  return `A message can be up to ${MAX_MESSAGE_LENGTH} characters. This one has ${text.length}.`;
+}
+
+export function useSendMessage(account: Account, onAnswer: () => void): MessageSender {
+  const navigation = useNavigation();
+  const { generateId } = useServices();
+  const { readDraft, saveExchange } = useChatRecords();
+  const { remaining, resetDate } = useCredits(account);
+  const answersByTopic = { ...usePayAnswers(), ...useScheduleAnswers(), ...useWellnessAnswers() };
+  const [error, setError] = useState<string>();
+  const sendAiRequest = useAiRequest({
+    onSuccess: onAnswer,
+    onError(requestError) {
+      const showError = navigation.isFocused() ? setError : showErrorMessage;
+      showError(describeApiError(requestError, ERROR_MESSAGES));
+    },
+  });
+
+  /** Returns the reason if the message is refused. */
+  const dispatchMessage = (message: OutgoingMessage, canUseAi: boolean): string | undefined => {
+    const { kind, text, photoUri } = message;
+    const inputError = findInputError(message);
+    if (inputError) return inputError;
+
+    const question = photoUri === null && parseQuestion(text);
+    if (question) {
+      saveExchange({ text }, answersByTopic[question.topic](question.period));
+      return undefined;
+    }
+    if (!canUseAi) return 'That needs AI. Try one of the free questions instead.';
+
+    const { unansweredRequest } = readDraft();
+    const rerunId = isEqual(unansweredRequest?.message, message) && unansweredRequest?.id;
+    const { cost } = REQUEST_KINDS[kind];
+    if (!rerunId && cost > remaining) {
+      return `That would go over your monthly limit: it costs ${formatCount(cost, 'credit')} and you have ${remaining} left until ${resetDate}.`;
+    }
+    sendAiRequest({ id: rerunId || generateId(), message });
+    return undefined;
+  };
+
+  return {
+    error,
+    clearError: () => setError(undefined),
+    sendMessage: (message, canUseAi) => setError(dispatchMessage(message, canUseAi)),
+  };
+}

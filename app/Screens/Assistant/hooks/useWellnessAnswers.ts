@@ -1,0 +1,74 @@
+import type { CardRow, ChatAnswer } from '@Domain/Assistant/chat';
+import { MACRO_LABELS, MACROS, sumNutrients } from '@Domain/Food/nutrients';
+import { fromMilliliters, sumWater } from '@Domain/Food/water';
+import { useFormatters, useToday } from '@Hooks/useDeviceState';
+import { usePreferences } from '@Hooks/usePreferences';
+import { useRecords } from '@Hooks/useRecords';
+import { useSessions } from '@Hooks/useSessions';
+import { useFoodDate } from '@Screens/Food/hooks/useFoodDate';
+import { useFoodFormatters } from '@Screens/Food/hooks/useFoodFormatters';
+import { useFoodTargets } from '@Screens/Food/hooks/useFoodTargets';
+import { useFormatStart } from '@Screens/Workouts/hooks/useFormatStart';
+import {
+  foodLogCollection,
+  waterLogCollection,
+} from '@Services/Storage/collections/foodCollections';
+
+type WellnessTopic = 'nextWorkout' | 'nutrition' | 'water';
+
+function buildTargetRow(
+  label: string,
+  total: number,
+  target: number,
+  formatAmount: (amount: number) => string,
+): CardRow {
+  return {
+    label: `${label}: ${formatAmount(total)} of ${formatAmount(target)}`,
+    value: `${formatAmount(Math.abs(target - total))} ${total > target ? 'over' : 'left'}`,
+  };
+}
+
+/** The rule-based answers about workouts, food and water. */
+export function useWellnessAnswers(): Record<WellnessTopic, () => ChatAnswer> {
+  const today = useToday();
+  const foodDate = useFoodDate();
+  const { formatDate } = useFormatters();
+  const { formatGrams, formatKcal, formatVolume } = useFoodFormatters();
+  const formatStart = useFormatStart();
+  const { volumeUnit } = usePreferences();
+  const targets = useFoodTargets();
+  const sessions = useSessions();
+  const foodLog = useRecords(foodLogCollection);
+  const waterLog = useRecords(waterLogCollection);
+  const dayName =
+    foodDate === today ? 'today' : `${formatDate(foodDate, 'weekdayLong')}, when your shift began`;
+
+  return {
+    nextWorkout() {
+      const [session] = sessions.listUpcoming(today);
+      if (!session) return { text: 'You have no workouts planned.' };
+      const rows = [{ label: session.title, value: formatStart(session.scheduledAt) }];
+      return { text: "Here's your next workout.", rows };
+    },
+
+    nutrition() {
+      const totals = sumNutrients(foodLog.listOnDate(foodDate));
+      const macroRows = MACROS.map((macro) =>
+        buildTargetRow(MACRO_LABELS[macro], totals[macro], targets[macro], formatGrams),
+      );
+      return {
+        text: `From your food log for ${dayName}.`,
+        rows: [buildTargetRow('Calories', totals.kcal, targets.kcal, formatKcal), ...macroRows],
+      };
+    },
+
+    water() {
+      const total = sumWater(waterLog.listOnDate(foodDate), volumeUnit);
+      const target = fromMilliliters(targets.waterMl, volumeUnit);
+      return {
+        text: `You've logged ${formatVolume(total)} of water for ${dayName}.`,
+        rows: [buildTargetRow('Water', total, target, formatVolume)],
+      };
+    },
+  };
+}

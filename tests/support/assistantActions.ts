@@ -1,0 +1,54 @@
+import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
+import type { Answer, AssistantRequest } from '@Generated/types.gen';
+import { zAssistantRequest } from '@Generated/zod.gen';
+
+import { openMoreRow } from './accountActions';
+import { createTestServices, type TestServices } from './createTestServices';
+import { renderSignedInApp, type SignedInOptions } from './renderSignedInApp';
+import { fillField, pressControl } from './userActions';
+
+export const ASSISTANT_ROUTE = 'POST /assistant';
+export const ANSWER_TEXT = 'A scripted answer.';
+
+export interface AssistantOptions extends SignedInOptions {
+  usedCredits?: number;
+  /** What the fake server proposes in every answer. */
+  change?: Answer['change'];
+}
+
+/** Opens the assistant. By default, as a member who allows AI sharing. */
+export async function openAssistant({
+  usedCredits = 0,
+  change = null,
+  ...options
+}: AssistantOptions = {}) {
+  const services = createTestServices();
+  services.accountServer.getAccount().credits.used = usedCredits;
+  services.api.handleRoute(ASSISTANT_ROUTE, (request) => {
+    const { kind } = zAssistantRequest.parse(JSON.parse(request.body.get('request')));
+    services.accountServer.authenticateRequest(request).credits.used += REQUEST_KINDS[kind].cost;
+    return { text: ANSWER_TEXT, change };
+  });
+  await renderSignedInApp({ tier: 'member', consent: { aiSharing: true }, ...options, services });
+  await openMoreRow('Assistant');
+  return services;
+}
+
+export async function sendMessage(text: string) {
+  await fillField('Message', text);
+  await pressControl('Send');
+}
+
+export async function sendRosterPhoto() {
+  await pressControl(/^Roster photo/);
+  await pressControl('Camera');
+  await pressControl('Take photo');
+  await pressControl('Use photo');
+  await fillField('Your name on the roster', 'Sam');
+  await pressControl('Send');
+}
+
+/** Returns the JSON part of each attempted request. */
+export function listAssistantRequests({ api }: TestServices): AssistantRequest[] {
+  return api.listRequests(ASSISTANT_ROUTE).map(({ body }) => JSON.parse(body.get('request')));
+}
