@@ -22,7 +22,7 @@ function normalizeText(input: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/['’]/g, '')
-    .replace(/[\s?!.,:;"“”&/-]+/g, ' ')
+    .replace(/[\s?!.,:;"“”&+/-]+/g, ' ')
     .trim();
 }
 

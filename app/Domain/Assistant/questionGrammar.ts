@@ -14,24 +14,28 @@ export const SYNONYMS = {
     '(can|could|would|do) you|(can|could) i (see|get)|(i want|i need|id like) to (know|see)|pls',
   much: 'how (much|many)',
   long: 'how long',
+  'left calories': 'more (calories|protein)( do i need)?',
+  'left water': 'more water( do i need)?',
   when: 'whens|(what|which) (time|days?)',
-  progress: 'how am i doing( on| with| for)?|hows|how (is|are)|so far',
-  left: 'left (to (eat|drink)|over)|to go$|remain(s|ing)?|can i still (eat|have)|still need',
+  progress: 'how am i doing( on| with| for)?|hows|how (is|are)|so far|looking( like)?',
+  left: 'left (to (eat|drink)|over)|to go$|remain(s|ing)?|can i (still )?(eat|have)|still need',
   next: 'upcoming|coming( up)?|again',
   until: 'till?',
   dayoff: 'days? off( work)?|(off|free) days?',
-  workout: 'work(ing)? ?outs?|gym|train(ing)?|lift(ing)?',
-  work: '(back|have|need|scheduled|supposed|due|going) to work|worked|working|on duty',
+  workout: 'work(ing)? ?outs?|gym|training|lifting|i (train|lift)',
+  work: '(go(ing)?( back)?|back|have|need|scheduled|supposed|due) to (be at |go to )?work|worked|working|on duty',
+  will: 'going to|gonna',
   shift: 'shifts',
   start: 'starts|starting|begins?|clock in',
   hours: 'hour|hrs?',
-  earnings: 'pay ?(check|cheque|slip|packet)|wages|income|take home|gross',
+  earnings: 'pay ?(check|cheque|slip|packet)|wages|income|take home',
   earn: 'earned|earning',
   make: 'made|making',
   spend: '(have )?i pay|have i paid',
-  estimated: 'estimate|expected|projected|(after|before) tax(es)?|net',
+  estimated: 'estimate|expected|projected|(after|before) tax(es)?',
+  target: 'goals?|targets',
   scheduled: 'rostered|booked|planned|due',
-  calories: 'calorie|k?cals?|proteins?|macros|carbs|fat',
+  calories: 'calorie|k?cals?|proteins?|macros|carbs',
   eaten: 'eat|ate|consumed?',
   water: 'hydration|fluids?',
 };
@@ -49,6 +53,7 @@ export const PERIOD_PHRASES: [pattern: string, period: Period][] = [
   ['(this|current|for the) ((pay )?periods?|pay cycle)', { unit: 'pay period', offset: 0 }],
   ['next ((pay )?periods?|pay cycle)', { unit: 'pay period', offset: 1 }],
   ['(last|previous) ((pay )?periods?|pay cycle)', { unit: 'pay period', offset: -1 }],
+  ['^pay period', { unit: 'pay period', offset: 0 }],
 ];
 
 /** Words that change no question's meaning. */
@@ -70,7 +75,10 @@ const isToday = ({ unit, offset }: Period): boolean => unit === 'day' && offset 
 export const TOPIC_RULES: TopicRule[] = [
   {
     topic: 'hours',
-    patterns: [/hours|(much|long) .*work.*PERIOD/, /PERIOD|work|my|confirmed|scheduled|^hours$/],
+    patterns: [
+      /hours|(much|long) .*work.*PERIOD/,
+      /PERIOD|work|my|done|total|confirmed|scheduled|^hours$/,
+    ],
     words:
       'hours work long did done doing been will scheduled confirmed logged clocked total paid progress put in on',
     acceptsPeriod: () => true,
@@ -81,19 +89,21 @@ export const TOPIC_RULES: TopicRule[] = [
       /earn|pay|much .*(make|paid)|what .*paid/,
       /PERIOD|earnings|estimated|my|will|have|progress|^pay$/,
     ],
-    words: 'pay paid earn earnings make money estimated total did will get getting next progress',
+    words:
+      'pay paid earn earnings gross net make money estimated total did will get getting next progress',
     acceptsPeriod: () => true,
   },
   {
     topic: 'shifts',
-    patterns: [/shift|work|schedule|rota|roster|when .*start|am i (off|on)/, /PERIOD/],
-    words: 'shift work schedule scheduled rota roster when start will on off at',
-    acceptsPeriod: ({ unit }) => unit === 'day' || unit === 'week',
+    patterns: [/shift|work|schedule|rota|roster|when .*start|am i (off|on|in)/, /PERIOD/],
+    words: 'shift work schedule scheduled rota roster when start will on in off at',
+    acceptsPeriod: ({ unit }) => unit !== 'pay period',
   },
   {
     topic: 'nextShift',
     patterns: [/shift|work|am i .*\b(on|in)\b/, /next|when|until/],
-    words: 'shift work next when until start scheduled will back at on in long hours days',
+    words:
+      'shift work next when where wheres until start scheduled will back at on in long hours days',
     acceptsPeriod: () => false,
   },
   {
@@ -111,13 +121,15 @@ export const TOPIC_RULES: TopicRule[] = [
   {
     topic: 'nutrition',
     patterns: [/calories/, /PERIOD|left|progress|have i (eaten|had)|my calories/],
-    words: 'calories and grams left eaten had did logged intake total count progress still',
+    words:
+      'calories and grams left eaten had did logged intake total count progress still hit target',
     acceptsPeriod: isToday,
   },
   {
     topic: 'water',
     patterns: [/water/, /PERIOD|left|progress|(have|did) i|my water|intake/],
-    words: 'water left drink drank drunk had did logged intake total progress still enough',
+    words:
+      'water left drink drank drunk had did logged intake total progress still enough hit target',
     acceptsPeriod: isToday,
   },
 ];
