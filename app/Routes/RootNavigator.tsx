@@ -9,6 +9,7 @@ import { useMemo } from 'react';
 import { accountScreens } from './accountScreens';
 import { assistantScreens } from './assistantScreens';
 import { challengeScreens } from './challengeScreens';
+import { LinkHandler } from './Components/LinkHandler';
 import { exerciseScreens } from './exerciseScreens';
 import { foodScreens } from './foodScreens';
 import { payScreens } from './payScreens';
@@ -46,6 +47,7 @@ export function RootNavigator(): React.ReactNode {
           {challengeScreens}
           {assistantScreens}
         </Stack.Navigator>
+        <LinkHandler />
       </PortalProvider>
     </NavigationContainer>
   );

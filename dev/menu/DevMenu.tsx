@@ -12,8 +12,10 @@ import { Modal, Pressable, ScrollView } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
 import { FakeBillingService } from '../fakes/FakeBillingService';
+import { FakeHealthService } from '../fakes/FakeHealthService';
 import { buildSampleData } from '../sampleData/buildSampleData';
 import { BillingSection } from './BillingSection';
+import { HealthSection } from './HealthSection';
 
 const SAMPLE_HISTORY_DAYS = 90;
 
@@ -62,6 +64,9 @@ export function DevMenu({ services }: { services: DevServices }): React.ReactNod
         </Section>
         {isSignedIn && billing instanceof FakeBillingService && (
           <BillingSection billing={billing} />
+        )}
+        {services.health instanceof FakeHealthService && (
+          <HealthSection health={services.health} onChange={closeMenu} />
         )}
         <Button label="Close dev menu" onPress={closeMenu} />
       </ScrollView>

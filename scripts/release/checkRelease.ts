@@ -42,6 +42,11 @@ function checkAndroidProject(): void {
   );
   assert.match(manifest, /android:fullBackupContent="@xml\/backup_rules"/);
   assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
+  assert.match(manifest, /ACTION_SHOW_PERMISSIONS_RATIONALE/);
+  assert.match(
+    readTextFile('android/app/src/main/java/app/rotalift/MainActivity.kt'),
+    /rotalift:\/\/health/,
+  );
 }
 
 function checkIosProject(): void {
@@ -49,15 +54,16 @@ function checkIosProject(): void {
   assert.deepEqual(listMatches(infoPlist, /<key>NS(\w+)UsageDescription/g), [
     'Camera',
     'HealthShare',
+    // App Store Connect refuses an upload without this one, even from an app that only reads.
+    'HealthUpdate',
     // expo-dev-client adds this one, and removes it from release builds.
     'LocalNetwork',
     'PhotoLibrary',
   ]);
   assert.doesNotMatch(infoPlist, /<string>(audio|remote-notification)<\/string>/);
-  assert.doesNotMatch(
-    readTextFile('ios/Rotalift/Rotalift.entitlements'),
-    /aps-environment|background-delivery/,
-  );
+  const entitlements = readTextFile('ios/Rotalift/Rotalift.entitlements');
+  assert.match(entitlements, /<key>com\.apple\.developer\.healthkit</);
+  assert.doesNotMatch(entitlements, /aps-environment|background-delivery/);
 }
 
 checkBundles();

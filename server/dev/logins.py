@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Literal, get_args
 
+from dev.sample_challenge import seed_sample_challenge
 from rotalift.accounts.models import User
 from rotalift.accounts.service import get_or_create_user
 from rotalift.database import open_transaction
@@ -23,8 +24,9 @@ def apply_scripted_tier(*, user: User, tier: ScriptedTier) -> None:
 
 
 async def seed_test_logins(settings: DatabaseSettings) -> None:
-    """Create `<tier>@example.com` for each tier, or reset its entitlement."""
+    """Create `<tier>@example.com` for each tier, or reset its entitlement. Add sample members."""
     async with open_transaction(settings) as session:
         for tier in get_args(ScriptedTier):
             user = await get_or_create_user(session=session, email=f"{tier}@example.com")
             apply_scripted_tier(user=user, tier=tier)
+        await seed_sample_challenge(session)

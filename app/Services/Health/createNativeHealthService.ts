@@ -1,5 +1,10 @@
-import type { HealthService } from '@Services/Health/HealthService';
+/* eslint-disable @typescript-eslint/no-require-imports -- each library loads on one platform only */
+import { Platform } from 'react-native';
+
+import type { HealthService } from './HealthService';
 
 export function createNativeHealthService(): HealthService {
-  return {};
+  return Platform.OS === 'ios'
+    ? require('./healthKitService').healthKitService
+    : require('./healthConnectService').healthConnectService;
 }

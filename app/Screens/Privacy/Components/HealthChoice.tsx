@@ -1,16 +1,28 @@
 import { SwitchRow } from '@Components/SwitchRow';
-
-import { useConsentSwitch } from '../hooks/useConsentSwitch';
+import { useAccount } from '@Hooks/useAccount';
+import { useHealthConnection } from '@Hooks/useHealthConnection';
+import { useNavigation } from '@react-navigation/native';
 
 export function HealthChoice(): React.ReactNode {
-  const consentSwitch = useConsentSwitch('health');
+  const navigation = useNavigation();
+  const { status, account } = useAccount();
+  const { connect, disconnect } = useHealthConnection();
+
+  const connectOrExplain = (): void =>
+    connect.mutate(undefined, {
+      onSuccess(isGranted) {
+        if (!isGranted) navigation.navigate('Health', { wasDenied: true });
+      },
+    });
 
   return (
     <SwitchRow
-      {...consentSwitch}
       icon="heart-outline"
       title="Health data"
       subtitle="Reads steps and active calories from your phone's health app, for challenges."
+      value={connect.isPending || Boolean(account?.consent.health)}
+      isDisabled={status !== 'signedIn'}
+      onChange={(isAllowed) => (isAllowed ? connectOrExplain() : disconnect.mutate())}
     />
   );
 }

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+
+import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
+import { screen, waitFor } from '@testing-library/react-native';
+import { openMoreRow } from '@Tests/support/accountActions';
+import { listRequestBodies, openBoard, openChallenges } from '@Tests/support/challengeActions';
+import { buildBoard } from '@Tests/support/challengeFactories';
+import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
+import { fillField, pickValue, pressControl } from '@Tests/support/userActions';
+
+test('a guest is asked to sign in, and makes no request', async () => {
+  const { api } = await renderApp();
+
+  await openMoreRow('Challenges');
+
+  expect(await screen.findByText('Sign in to take part')).toBeOnTheScreen();
+  expect(api.requests).toEqual([]);
+});
+
+test('the empty list says that there are no cash prizes', async () => {
+  await openChallenges([]);
+
+  expect(await screen.findByText('No challenges yet')).toBeOnTheScreen();
+  expect(screen.getByText(/no cash prizes/)).toBeOnTheScreen();
+});
+
+test('groups challenges as active, upcoming and finished', async () => {
+  await openChallenges([
+    buildBoard({ id: randomUUID(), name: 'April', startDate: '2027-04-01', endDate: '2027-04-30' }),
+    buildBoard({ id: randomUUID(), name: 'March' }),
+    buildBoard({
+      id: randomUUID(),
+      name: 'Winter',
+      startDate: '2027-01-01',
+      endDate: '2027-02-28',
+    }),
+  ]);
+
+  const texts = await screen.findAllByText(/^(Active|Upcoming|Finished|April|March|Winter)$/);
+
+  expect(texts.map((text) => text.props.children).join(' ')).toBe(
+    'Active March Upcoming April Finished Winter',
+  );
+});
+
+test('creates a challenge and opens its board', async () => {
+  const services = await openChallenges();
+  await pressControl('New challenge');
+
+  await fillField('Challenge name', ' Ward  steps ');
+  await pressControl('Active calories');
+  await pickValue('Last day', '2027-03-31');
+  await pressControl('Create challenge');
+
+  expect(await screen.findByText('Share your score?')).toBeOnTheScreen();
+  expect(listRequestBodies(services, 'POST /challenges')).toEqual([
+    { name: 'Ward steps', metric: 'activeKcal', startDate: '2027-03-01', endDate: '2027-03-31' },
+  ]);
+});
+
+test('creating needs a display name, and suggests none', async () => {
+  const services = await openChallenges(undefined, { account: { displayName: null } });
+  await pressControl('New challenge');
+
+  await fillField('Challenge name', 'Ward steps');
+  await pressControl('Create challenge');
+
+  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  expect(listRequestBodies(services, 'POST /challenges')).toEqual([]);
+});
+
+test('joining saves a missing display name', async () => {
+  const services = await openChallenges(undefined, { account: { displayName: null } });
+  await pressControl('Join with a code');
+
+  await fillField('Invite code', 'ward 3ace');
+  await fillField('Your name', 'Alex');
+  await pressControl('Join challenge');
+
+  expect(await screen.findByText('Share your score?')).toBeOnTheScreen();
+  expect(listRequestBodies(services, 'PATCH /me')).toEqual([{ displayName: 'Alex' }]);
+  expect(listRequestBodies(services, 'POST /challenges/join')).toEqual([
+    { inviteCode: 'WARD3ACE' },
+  ]);
+});
+
+test('a refused join names the cause and keeps the code', async () => {
+  const { api } = await openChallenges();
+  api.refuseRoute('POST /challenges/join', 409, 'challenge_full');
+  await pressControl('Join with a code');
+
+  await fillField('Invite code', 'WARD3ACE');
+  await pressControl('Join challenge');
+
+  expect(await screen.findByText(/This challenge is full/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('WARD3ACE');
+});
+
+test('deletes the stored board of a challenge that is no longer listed', async () => {
+  const services = await openBoard();
+  await waitFor(() => expect(listStoredRecords(services, cachedBoardCollection)).toHaveLength(1));
+  services.api.handleRoute('GET /challenges', () => []);
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(listStoredRecords(services, cachedBoardCollection)).toEqual([]));
+});

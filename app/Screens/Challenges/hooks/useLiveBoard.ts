@@ -1,0 +1,67 @@
+import { HEALTH_QUERY_KEY } from '@Constants/QueryKeys';
+import { useAccountSession } from '@Contexts/AccountProvider';
+import { useServices } from '@Contexts/ServicesContext';
+import { getBoard } from '@Generated/sdk.gen';
+import type { Board } from '@Generated/types.gen';
+import { useForegroundEffect } from '@Hooks/useForegroundEffect';
+import { getErrorCode } from '@Services/Api/apiErrors';
+import { subscribeToBoard } from '@Services/Sockets/subscribeToBoard';
+import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useCachedQuery } from './useCachedQuery';
+
+interface LiveBoard {
+  board: Board | undefined;
+  isLoading: boolean;
+  /** Whether the challenge was deleted, or the user is no longer in it. */
+  isNotFound: boolean;
+}
+
+export function useLiveBoard(challengeId: string): LiveBoard {
+  const { api, sockets } = useServices();
+  const queryClient = useQueryClient();
+  const session = useAccountSession();
+  const { status, tokenSource } = useStore(session.store);
+  const isOnline = useStore(session.connection.store, (state) => state.isOnline);
+  const { queryKey, reply, error, isLoading } = useCachedQuery({
+    collection: cachedBoardCollection,
+    id: challengeId,
+    sendRequest: (client) => getBoard({ client, path: { challenge_id: challengeId } }),
+  });
+  const isNotFound = getErrorCode(error) === 'challenge_not_found';
+  const canConnect = status === 'signedIn' && isOnline && !isNotFound;
+
+  // The system can drop the socket of a suspended app without a close event.
+  const [foregroundCount, setForegroundCount] = useState(0);
+  useForegroundEffect(() => setForegroundCount(foregroundCount + 1));
+
+  const showBoard = useEffectEvent(async (board: Board) => {
+    // The reply to a pending request may be older than this message.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, board);
+  });
+  // A close event has no cause. A request tells a removal from an expired token or an outage.
+  const reloadBoard = useEffectEvent(() => queryClient.invalidateQueries({ queryKey }));
+
+  useEffect(() => {
+    if (!canConnect) return undefined;
+    return subscribeToBoard({
+      sockets,
+      baseUrl: api.baseUrl,
+      challengeId,
+      getAccessToken: () => tokenSource.getAccessToken(),
+      onBoard: showBoard,
+      onReconnect: reloadBoard,
+    });
+  }, [api, canConnect, challengeId, foregroundCount, sockets, tokenSource]);
+
+  useEffect(() => {
+    // Reading the totals again posts them, so the user's own row is current.
+    void queryClient.invalidateQueries({ queryKey: [HEALTH_QUERY_KEY] });
+  }, [queryClient]);
+
+  return { board: isNotFound ? undefined : reply, isLoading, isNotFound };
+}

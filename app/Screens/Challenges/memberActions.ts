@@ -1,0 +1,61 @@
+import { blockMember, removeMember, removeScore, reportMember } from '@Generated/sdk.gen';
+import type { ReportRequest } from '@Generated/types.gen';
+
+import type { ChallengeAction } from './hooks/useChallengeAction';
+
+interface Member {
+  challengeId: string;
+  userId: string;
+  displayName: string;
+}
+
+export function buildReport(
+  { challengeId, userId }: Member,
+  reason: ReportRequest['reason'],
+): ChallengeAction {
+  return {
+    sendRequest: (client) =>
+      reportMember({ client, path: { challenge_id: challengeId }, body: { userId, reason } }),
+    successMessage: 'Report sent. Thank you.',
+  };
+}
+
+export function buildBlock({ challengeId, userId, displayName }: Member): ChallengeAction {
+  return {
+    confirmation: {
+      title: `Block ${displayName}?`,
+      message:
+        "You won't see their name or score in any challenge. They aren't told, and can still see yours.",
+      label: 'Block',
+    },
+    sendRequest: (client) =>
+      blockMember({ client, path: { challenge_id: challengeId }, body: { userId } }),
+    successMessage: `${displayName} blocked`,
+  };
+}
+
+export function buildScoreRemoval({ challengeId, userId, displayName }: Member): ChallengeAction {
+  return {
+    confirmation: {
+      title: `Remove ${displayName}'s score?`,
+      message: "They stay in the challenge but won't be ranked in it again. This can't be undone.",
+      label: 'Remove',
+    },
+    sendRequest: (client) =>
+      removeScore({ client, path: { challenge_id: challengeId, user_id: userId } }),
+    successMessage: `${displayName}'s score removed`,
+  };
+}
+
+export function buildMemberRemoval({ challengeId, userId, displayName }: Member): ChallengeAction {
+  return {
+    confirmation: {
+      title: `Remove ${displayName}?`,
+      message: "They leave the challenge and can't rejoin with the current invite code.",
+      label: 'Remove',
+    },
+    sendRequest: (client) =>
+      removeMember({ client, path: { challenge_id: challengeId, user_id: userId } }),
+    successMessage: `${displayName} removed`,
+  };
+}
