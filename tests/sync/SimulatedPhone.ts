@@ -1,7 +1,8 @@
+import type { RecordKey } from '@Generated/types.gen';
 import type { ApiConfig } from '@Services/Api/ApiConfig';
 import { getErrorCode } from '@Services/Api/apiErrors';
 import { formatRecordKey } from '@Services/Storage/ChangeQueue';
-import { SYNCED_COLLECTIONS } from '@Services/Sync/syncedCollections';
+import { findSyncedCollection, SYNCED_COLLECTIONS } from '@Services/Sync/syncedCollections';
 import { SyncEngine } from '@Services/Sync/SyncEngine';
 import { AccountSession } from '@Stores/AccountSession';
 import { RecordStores } from '@Stores/RecordStores';
@@ -67,6 +68,10 @@ export class SimulatedPhone {
     }
     this.storage.onWrite = noop;
     this.restartApp();
+  }
+
+  getUpdatedAt({ collection, id }: RecordKey) {
+    return this.engine.storage.getTable(findSyncedCollection(collection)!).getEntry(id)?.updatedAt;
   }
 
   /** Returns each record that the screens would show, as a key and record pair. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { eraseSyncedRecords, pullChanges, updateConsent } from '@Generated/sdk.gen';
+import type { PushRequest } from '@Generated/types.gen';
 import { formatRecordKey } from '@Services/Storage/ChangeQueue';
 import type { RecordChange } from '@Stores/recordChanges';
 import { MILLISECONDS_PER_DAY } from '@Tests/support/accountFactories';
@@ -8,19 +9,20 @@ import { MILLISECONDS_PER_MINUTE } from '@Utils/clockTimes';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { delay, noop, range } from 'es-toolkit';
 
-import { buildRandomSave } from './randomChanges';
+import { buildRandomSave, buildRandomSaves } from './randomChanges';
 import { SeededRandom } from './SeededRandom';
 import { SimulatedPhone } from './SimulatedPhone';
 import { WriteHistory } from './WriteHistory';
 
 const PHONE_COUNT = 3;
-const ACTION_COUNT = 100;
+const ROUND_COUNT = 4;
+const ACTIONS_PER_ROUND = 30;
 const CLOCK_ERRORS = [-MILLISECONDS_PER_DAY, 0, MILLISECONDS_PER_DAY];
 const ACTION_WEIGHTS = {
   saveRecord: 32,
   deleteRecord: 12,
-  syncPhone: 28,
-  crashSync: 6,
+  syncPhone: 24,
+  crashSync: 10,
   restartApp: 4,
   changeConnection: 10,
   repeatPush: 6,
@@ -62,8 +64,11 @@ export class Simulation {
   async runScenario() {
     for (const phone of this.phones) await this.signIn(phone);
     await this.enableSync(this.phones[0]!);
+    for (let round = 0; round < ROUND_COUNT; round += 1) await this.runRound();
+  }
 
-    this.remainingActionCount = ACTION_COUNT;
+  private async runRound() {
+    this.remainingActionCount = ACTIONS_PER_ROUND;
     while (this.remainingActionCount > 0) await this.runRandomAction();
 
     this.phones.forEach((phone) => (phone.isOnline = true));
@@ -96,6 +101,7 @@ export class Simulation {
       assert.deepEqual(new Map(phone.listRecords()), serverRecords);
       phone.restartApp();
       assert.deepEqual(new Map(phone.listRecords()), serverRecords);
+      changes.forEach((change) => assert.equal(phone.getUpdatedAt(change), change.updatedAt));
       assert.equal(phone.listRecords().length, serverRecords.size, 'a record is duplicated');
       assert.equal(phone.engine.storage.changeQueue.countChanges(), 0, 'the queue is not empty');
     }
@@ -107,7 +113,10 @@ export class Simulation {
     if (this.remainingActionCount === 0 || !/push|pull/.test(request.url!))
       return sendOverHttp(request);
 
-    if (request.method === 'post') this.sentPushes.push(request);
+    if (request.method === 'post') {
+      this.sentPushes.push(request);
+      if (this.random.drawBoolean(25)) await this.editPushedRecord(phone, JSON.parse(request.data));
+    }
     // Small pages make a pull of a few records span several requests.
     const url = request.url!.replace(/limit=\d+/, `limit=${2 + this.random.drawInteger(10)}`);
     await this.interleaveActions();
@@ -134,6 +143,17 @@ export class Simulation {
 
   private saveRecord(phone: SimulatedPhone) {
     return this.writeChange(phone, buildRandomSave(this.random));
+  }
+
+  private async editPushedRecord(phone: SimulatedPhone, { changes }: PushRequest) {
+    if (this.crashingPhones.has(phone)) return;
+    const { collection, id } = this.random.pickItem(changes);
+    const saves = buildRandomSaves(this.random, id);
+    await this.writeChange(
+      phone,
+      saves.find((save) => save.collection.name === collection)!,
+    );
+    this.countEvent('editPushedRecord');
   }
 
   private deleteRecord(phone: SimulatedPhone) {
@@ -175,7 +195,7 @@ export class Simulation {
   private async crashSync(phone: SimulatedPhone) {
     if (phone.isSyncing) return false;
     this.crashingPhones.add(phone);
-    await phone.crashDuring(() => phone.runSync(), this.random.drawInteger(10));
+    await phone.crashDuring(() => phone.runSync(), this.random.drawInteger(6));
     return this.crashingPhones.delete(phone);
   }
 

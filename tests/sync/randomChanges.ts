@@ -14,9 +14,8 @@ import { buildSession, buildSessionExercise } from '@Tests/support/sessionFactor
 
 import type { SeededRandom } from './SeededRandom';
 
-/** Few ids, so that phones edit the same records. Dates vary, so that records change keys. */
-export function buildRandomSave(random: SeededRandom) {
-  const id = `record-${random.drawInteger(3)}`;
+/** Returns one save per collection. Dates vary, so that records change their storage keys. */
+export function buildRandomSaves(random: SeededRandom, id: string) {
   const version = random.drawInteger(1_000_000);
   const date = `2027-03-0${1 + random.drawInteger(3)}`;
   const title = `Café "${version}" 🥗`;
@@ -29,7 +28,7 @@ export function buildRandomSave(random: SeededRandom) {
       exercises: [buildSessionExercise({ exerciseId: `exercise-${version}` })],
     }),
   );
-  return random.pickItem([
+  return [
     ...buildSaves(eventCollection, [buildEvent({ id, title, date })]),
     ...buildSaves(foodLogCollection, [buildFoodLog({ id, name: title, date, grams: 100 / 3 })]),
     ...buildSaves(sessionScheduleCollection, [schedule]),
@@ -37,5 +36,10 @@ export function buildRandomSave(random: SeededRandom) {
     ...buildSaves(workoutProfileCollection, [
       { ...DEFAULT_WORKOUT_PROFILE, nightRecoveryMinutes: version % 960 },
     ]),
-  ]);
+  ];
+}
+
+/** Uses few ids, so that phones edit the same records. */
+export function buildRandomSave(random: SeededRandom) {
+  return random.pickItem(buildRandomSaves(random, `record-${random.drawInteger(3)}`));
 }

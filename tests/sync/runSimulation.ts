@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { Simulation } from './Simulation';
 
-const DEFAULT_SEED_COUNT = 8;
+const DEFAULT_SEED_COUNT = 12;
 const CONCURRENT_SEED_COUNT = 4;
 
 async function findUnusedPort() {

@@ -6,17 +6,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rotalift.accounts.models import User
 from rotalift.auth.models import RefreshToken, SignInCode
+from rotalift.challenges.account_removal import remove_user_from_challenges
 from rotalift.deletion.locking import lock_active_user
 
 
 async def mark_user_deleted(*, session: AsyncSession, user: User) -> None:
-    """Revoke the user's tokens and free the email address. `erase_user` removes the rest."""
+    """Revoke the tokens, free the email address and leave every challenge."""
     await lock_active_user(session=session, user=user)
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await session.execute(delete(RefreshToken).where(RefreshToken.user_id == user.id))
     user.deleted_at = datetime.now(UTC)
     user.email = None
     user.display_name = None
+    await remove_user_from_challenges(session=session, user=user)
 
 
 async def list_deleted_user_ids(*, session: AsyncSession) -> list[UUID]:
