@@ -6,9 +6,10 @@ import {
   type LocalDateTime,
   toClockMinutes,
 } from '@Utils/clockTimes';
-import { minBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
-import { getDayInterval, listFreeStarts, type Timeline } from '../Workouts/Conflicts/timeline';
+import { findNearestStart } from '../Workouts/Conflicts/conflicts';
+import { getDayInterval, type Timeline } from '../Workouts/Conflicts/timeline';
 import type { ExerciseLibrary } from '../Workouts/Exercises/exerciseLibrary';
 import { estimateMinutes } from '../Workouts/Planning/buildWorkout';
 import { type Placement, placeWorkouts } from '../Workouts/Planning/placeWorkouts';
@@ -26,9 +27,7 @@ function findMoveSlot(
   { session, date, time }: RequestedMove,
 ): LocalDateTime | undefined {
   if (time === null) return findBestSlot(timeline, date, session.durationMinutes);
-  const target = toClockMinutes(`${date}T${time}`);
-  const starts = listFreeStarts(timeline, getDayInterval(target), session.durationMinutes);
-  const nearestStart = minBy(starts, (start) => Math.abs(start - target));
+  const nearestStart = findNearestStart(timeline, session, toClockMinutes(`${date}T${time}`));
   return nearestStart === undefined ? undefined : fromClockMinutes(nearestStart);
 }
 

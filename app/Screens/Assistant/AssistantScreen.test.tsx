@@ -13,13 +13,22 @@ import {
   sendRosterPhoto,
 } from '@Tests/support/assistantActions';
 import { buildChatMessage } from '@Tests/support/assistantFactories';
-import { listStoredRecords, restartApp } from '@Tests/support/renderApp';
+import { listStoredRecords, renderApp, restartApp } from '@Tests/support/renderApp';
 import { buildScheduleRecords, buildShift, buildWorkplace } from '@Tests/support/scheduleFactories';
 import { buildSession } from '@Tests/support/sessionFactories';
-import { fillField, findControl, pressControl } from '@Tests/support/userActions';
+import { fillField, findControl, openTab, pressControl } from '@Tests/support/userActions';
 import { range } from 'es-toolkit';
 
 const QUESTION = 'How do I warm up?';
+
+test.each(['Workouts', 'Food'])('opens from the header of the %s tab', async (tabName) => {
+  await renderApp();
+  await openTab(tabName);
+
+  await pressControl('Assistant');
+
+  expect(await findControl('Upgrade')).toBeOnTheScreen();
+});
 
 describe('consent', () => {
   test('sharing sends the waiting message', async () => {

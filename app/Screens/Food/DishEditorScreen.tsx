@@ -5,6 +5,7 @@ import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { dishContentSchema } from '@Domain/Food/dishForm';
 import { getServingGrams, getServingNutrients } from '@Domain/Food/recipe';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import type { ScreenProps } from '@Types/routes';
 import { joinDetails } from '@Utils/text';
 import { useWatch } from 'react-hook-form';
@@ -12,7 +13,6 @@ import { useWatch } from 'react-hook-form';
 import { DishItemFields } from './Components/DishItemFields';
 import { NutrientCard } from './Components/NutrientCard';
 import { useDishForm } from './hooks/useDishForm';
-import { useFoodFormatters } from './hooks/useFoodFormatters';
 
 const NAME_PLACEHOLDERS = { meal: 'Night shift lunch box', recipe: 'Chicken curry' };
 

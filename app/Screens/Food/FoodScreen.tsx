@@ -1,4 +1,5 @@
 import { AddButton } from '@Components/AddButton';
+import { AssistantButton } from '@Components/AssistantButton';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -34,6 +35,7 @@ export function FoodScreen(props: FoodTabProps): React.ReactNode {
       title="Food"
       headerActions={
         <>
+          <AssistantButton />
           <IconButton icon="book-outline" label="My foods" onPress={() => navigate('SavedFoods')} />
           <IconButton
             icon="options-outline"

@@ -11,6 +11,7 @@ import { type FoodOption, getOptionId } from '@Domain/Food/foodOptions';
 import { sumNutrients } from '@Domain/Food/nutrients';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import type { ScreenProps } from '@Types/routes';
 import { formatCount, joinDetails } from '@Utils/text';
 import { isSubset } from 'es-toolkit';
@@ -23,7 +24,6 @@ import { OptionRow } from './Components/OptionRow';
 import { useBuildFoodSaves } from './hooks/useBuildFoodSaves';
 import { useDefaultSlot } from './hooks/useDefaultSlot';
 import { useFoodEntries } from './hooks/useFoodEntries';
-import { useFoodFormatters } from './hooks/useFoodFormatters';
 import { SLOT_CHOICES } from './slotChoices';
 
 /** Stays open after each addition, so that a whole meal is logged in one visit. */

@@ -11,6 +11,8 @@ import {
 } from '@Domain/Food/targetsForm';
 import { VOLUME_UNITS } from '@Domain/Food/water';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
+import { useFoodTargets } from '@Hooks/useFoodTargets';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useZodForm } from '@Hooks/useZodForm';
 import { foodTargetsCollection } from '@Services/Storage/collections/foodCollections';
@@ -18,8 +20,6 @@ import { buildSaves } from '@Stores/recordChanges';
 import { useWatch } from 'react-hook-form';
 
 import { NutrientFields } from './Components/NutrientFields';
-import { useFoodFormatters } from './hooks/useFoodFormatters';
-import { useFoodTargets } from './hooks/useFoodTargets';
 
 export function FoodTargetsScreen(): React.ReactNode {
   const { volumeUnit } = usePreferences();

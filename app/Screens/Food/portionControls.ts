@@ -1,8 +1,7 @@
 import type { ChoiceFieldProps } from '@Components/Fields/ChoiceField';
 import { GRAMS_INDEX, type PortionValues, selectServing } from '@Domain/Food/portionField';
+import { getUnitName } from '@Hooks/useFoodFormatters';
 import type { TextInputProps } from 'react-native';
-
-import { getUnitName } from './hooks/useFoodFormatters';
 
 interface PortionControls {
   amountProps: TextInputProps;

@@ -8,6 +8,7 @@ import { CONTENT_PADDING, Screen } from '@Components/Screen';
 import { SPACING } from '@Constants/Theme';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
+import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { FlashList } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
 import { getDatePart } from '@Utils/clockTimes';
@@ -15,7 +16,6 @@ import { StyleSheet } from 'react-native';
 
 import { ProgressChart } from './Components/ProgressChart';
 import { useExerciseHistory } from './hooks/useExerciseHistory';
-import { useSetFormatters } from './hooks/useSetFormatters';
 
 export function ExerciseProgressScreen({
   navigation,

@@ -1,4 +1,5 @@
 import { AddButton } from '@Components/AddButton';
+import { AssistantButton } from '@Components/AssistantButton';
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { ListRow } from '@Components/ListRow';
@@ -26,11 +27,14 @@ export function WorkoutsScreen(): React.ReactNode {
     <Screen
       title="Workouts"
       headerActions={
-        <IconButton
-          icon="options-outline"
-          label="Workout profile"
-          onPress={() => navigate('WorkoutProfile')}
-        />
+        <>
+          <AssistantButton />
+          <IconButton
+            icon="options-outline"
+            label="Workout profile"
+            onPress={() => navigate('WorkoutProfile')}
+          />
+        </>
       }
       floatingAction={<AddButton date={today} />}
     >

@@ -62,7 +62,7 @@ export function listConflicts<Item extends ScheduledSession>(
 }
 
 /** Returns the free start for `session` nearest to `target`, on the day of `target`. */
-function findNearestStart(
+export function findNearestStart(
   timeline: Timeline,
   session: ScheduledSession,
   target: number,

@@ -1,4 +1,5 @@
 import { Chip } from '@Components/Chip';
+import { ChipStrip } from '@Components/ChipStrip';
 import { MIN_TOUCH_SIZE } from '@Constants/Theme';
 import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
 import type { RequestKind } from '@Generated/types.gen';
@@ -6,8 +7,6 @@ import { zRequestKind } from '@Generated/zod.gen';
 import { formatCount, joinDetails } from '@Utils/text';
 import { type ComponentRef, useEffect, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
-
-import { ChipStrip } from './ChipStrip';
 
 interface KindChipsProps {
   value: RequestKind;

@@ -1,5 +1,6 @@
 import { Caption } from '@Components/Caption';
 import { Chip } from '@Components/Chip';
+import { ChipStrip } from '@Components/ChipStrip';
 import { EmptyState } from '@Components/EmptyState';
 import { Column, Row } from '@Components/Layout';
 import { SPACING } from '@Constants/Theme';
@@ -13,7 +14,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { usePendingMessage } from '../hooks/useAiRequest';
 import { listLatestMessages } from '../hooks/useChatRecords';
 import { AnswerCard, PendingAnswerCard } from './AnswerCard';
-import { ChipStrip } from './ChipStrip';
 import { QuestionBubble } from './QuestionBubble';
 
 const PAGE_DATE_COUNT = 7;

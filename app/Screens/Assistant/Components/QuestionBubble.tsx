@@ -3,7 +3,7 @@ import { Caption } from '@Components/Caption';
 import { Column } from '@Components/Layout';
 import { ACCENT_COLOR, RADIUS, SPACING } from '@Constants/Theme';
 import type { ChatMessage } from '@Domain/Assistant/chat';
-import { useFormatStart } from '@Screens/Workouts/hooks/useFormatStart';
+import { useFormatStart } from '@Hooks/useFormatStart';
 import { toLocalDateTime } from '@Utils/clockTimes';
 import { joinDetails } from '@Utils/text';
 import { StyleSheet, View } from 'react-native';

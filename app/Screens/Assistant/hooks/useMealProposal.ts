@@ -3,9 +3,9 @@ import { getSlotName, type LogTarget, MEAL_SLOT_LABELS } from '@Domain/Food/food
 import { sumNutrients } from '@Domain/Food/nutrients';
 import type { Portion } from '@Domain/Food/portion';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { useRecords } from '@Hooks/useRecords';
 import { useBuildFoodSaves } from '@Screens/Food/hooks/useBuildFoodSaves';
-import { useFoodFormatters } from '@Screens/Food/hooks/useFoodFormatters';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { joinDetails } from '@Utils/text';
 

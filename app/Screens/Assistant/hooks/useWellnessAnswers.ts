@@ -2,13 +2,13 @@ import type { CardRow, ChatAnswer } from '@Domain/Assistant/chat';
 import { MACRO_LABELS, MACROS, sumNutrients } from '@Domain/Food/nutrients';
 import { fromMilliliters, sumWater } from '@Domain/Food/water';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
+import { useFoodTargets } from '@Hooks/useFoodTargets';
+import { useFormatStart } from '@Hooks/useFormatStart';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useRecords } from '@Hooks/useRecords';
 import { useSessions } from '@Hooks/useSessions';
 import { useFoodDate } from '@Screens/Food/hooks/useFoodDate';
-import { useFoodFormatters } from '@Screens/Food/hooks/useFoodFormatters';
-import { useFoodTargets } from '@Screens/Food/hooks/useFoodTargets';
-import { useFormatStart } from '@Screens/Workouts/hooks/useFormatStart';
 import {
   foodLogCollection,
   waterLogCollection,

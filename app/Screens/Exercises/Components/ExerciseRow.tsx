@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
+import { ExerciseThumbnail } from '@Components/ExerciseThumbnail';
 import { Icon } from '@Components/Icon';
 import { Column } from '@Components/Layout';
 import { Touchable } from '@Components/Touchable';
@@ -10,7 +11,6 @@ import { joinDetails } from '@Utils/text';
 import { StyleSheet, View } from 'react-native';
 
 import { formatEquipment } from '../exerciseText';
-import { ExerciseThumbnail } from './ExerciseThumbnail';
 
 interface ExerciseRowProps {
   exercise: Exercise;

@@ -7,8 +7,8 @@ import { ProgressBar } from '@Components/ProgressBar';
 import type { Nutrients } from '@Domain/Food/foodItem';
 import { MACRO_LABELS, MACROS } from '@Domain/Food/nutrients';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFoodTargets } from '@Hooks/useFoodTargets';
 
-import { useFoodTargets } from '../hooks/useFoodTargets';
 import { MACRO_COLORS } from '../macroColors';
 import { CalorieRing } from './CalorieRing';
 

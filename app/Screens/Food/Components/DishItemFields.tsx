@@ -6,10 +6,10 @@ import { Column, Row } from '@Components/Layout';
 import { Section } from '@Components/Section';
 import type { DishFormValues } from '@Domain/Food/dishForm';
 import { parsePortionValues, type PortionValues } from '@Domain/Food/portionField';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useFoodFormatters } from '../hooks/useFoodFormatters';
 import { bindPortionControls } from '../portionControls';
 import { ChoiceChip } from './ChoiceChip';
 

@@ -9,12 +9,12 @@ import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { SPACING } from '@Constants/Theme';
 import { getSlotName, type LogTarget, MEAL_SLOT_LABELS, type MealSlot } from '@Domain/Food/foodLog';
 import { sumNutrients } from '@Domain/Food/nutrients';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@Types/icons';
 import { StyleSheet } from 'react-native';
 
 import { useFoodEntries } from '../hooks/useFoodEntries';
-import { useFoodFormatters } from '../hooks/useFoodFormatters';
 import { MealMenu } from './MealMenu';
 import { PortionRow } from './PortionRow';
 

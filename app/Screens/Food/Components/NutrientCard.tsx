@@ -6,8 +6,8 @@ import { Column, Row } from '@Components/Layout';
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import type { Nutrients } from '@Domain/Food/foodItem';
 import { MACRO_LABELS, MACROS } from '@Domain/Food/nutrients';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 
-import { useFoodFormatters } from '../hooks/useFoodFormatters';
 import { MACRO_COLORS } from '../macroColors';
 
 interface NutrientCardProps {

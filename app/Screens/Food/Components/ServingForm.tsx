@@ -6,10 +6,10 @@ import type { FoodLog, LogTarget } from '@Domain/Food/foodLog';
 import { servingFormSchema } from '@Domain/Food/logForms';
 import type { Portion } from '@Domain/Food/portion';
 import { parsePortionValues, toPortionValues } from '@Domain/Food/portionField';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { useZodForm } from '@Hooks/useZodForm';
 import { useController } from 'react-hook-form';
 
-import { useFoodFormatters } from '../hooks/useFoodFormatters';
 import { bindPortionControls } from '../portionControls';
 import { LogForm } from './LogForm';
 import { NutrientCard } from './NutrientCard';

@@ -7,12 +7,12 @@ import { SPACING } from '@Constants/Theme';
 import { fromMilliliters, sumWater, toMilliliters, VOLUME_UNITS } from '@Domain/Food/water';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
+import { useFoodTargets } from '@Hooks/useFoodTargets';
 import { usePreferences } from '@Hooks/usePreferences';
 import type { IsoDate } from '@Utils/dates';
 import { StyleSheet, View } from 'react-native';
 
-import { useFoodFormatters } from '../hooks/useFoodFormatters';
-import { useFoodTargets } from '../hooks/useFoodTargets';
 import { useWaterDay } from '../hooks/useWaterDay';
 
 /** The day's water against the target, with one-tap amounts. */

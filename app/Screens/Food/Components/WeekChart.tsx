@@ -5,14 +5,13 @@ import { Section } from '@Components/Section';
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { sumNutrients } from '@Domain/Food/nutrients';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useRecords } from '@Hooks/useRecords';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { getWeekRange, type IsoDate, listDatesInRange } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
 import { groupBy, mapValues, mean } from 'es-toolkit';
-
-import { useFoodFormatters } from '../hooks/useFoodFormatters';
 
 /** Calories per day in the week of `date`. Renders nothing for a week without entries. */
 export function WeekChart({ date }: { date: IsoDate }): React.ReactNode {

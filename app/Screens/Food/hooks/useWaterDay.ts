@@ -1,14 +1,13 @@
 import { useServices } from '@Contexts/ServicesContext';
 import { fromMilliliters, type WaterLog } from '@Domain/Food/water';
 import type { EditorScreen } from '@Hooks/useEditorScreen';
+import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useRecords } from '@Hooks/useRecords';
 import { waterLogCollection } from '@Services/Storage/collections/foodCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import type { IsoDate } from '@Utils/dates';
 import { orderBy } from 'es-toolkit';
-
-import { useFoodFormatters } from './useFoodFormatters';
 
 interface WaterDay {
   /** Latest first. */

@@ -5,10 +5,9 @@ import type { Session } from '@Domain/Workouts/session';
 import type { ExerciseHistory } from '@Domain/Workouts/Sessions/exerciseHistory';
 import { listPersonalRecords, METRIC_LABELS } from '@Domain/Workouts/Sessions/metrics';
 import { useExercises } from '@Hooks/useExercises';
+import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
-
-import { useSetFormatters } from '../hooks/useSetFormatters';
 
 const RECORD_COLOR = '#9E6A00';
 

@@ -13,11 +13,11 @@ import {
   METRICS_BY_MEASURE,
 } from '@Domain/Workouts/Sessions/metrics';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
+import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { countDaysBetween, fromDayNumber, toDayNumber } from '@Utils/dates';
 import { maxBy } from 'es-toolkit';
 import { useState } from 'react';
 
-import { useSetFormatters } from '../hooks/useSetFormatters';
 import { LineChart } from './LineChart';
 
 const DEFAULT_PERIOD_DAYS = 92;

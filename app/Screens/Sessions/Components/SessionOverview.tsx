@@ -14,11 +14,10 @@ import {
 import { calculateSessionVolume } from '@Domain/Workouts/Sessions/metrics';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
+import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { getDatePart, getTimePart } from '@Utils/clockTimes';
 import { formatDuration, joinDetails } from '@Utils/text';
 import { StyleSheet } from 'react-native';
-
-import { useSetFormatters } from '../hooks/useSetFormatters';
 
 export function SessionOverview({ session }: { session: Session }): React.ReactNode {
   const { formatDate, formatTime } = useFormatters();

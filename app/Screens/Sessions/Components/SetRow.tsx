@@ -9,13 +9,13 @@ import type { SessionSet } from '@Domain/Workouts/session';
 import { updateSets } from '@Domain/Workouts/Sessions/exerciseEdits';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { usePreferences } from '@Hooks/usePreferences';
+import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { type EditedSet, useSetDrafts } from '../hooks/useSetDrafts';
 import type { SetErrors } from '../hooks/useSetErrors';
-import { useSetFormatters } from '../hooks/useSetFormatters';
 import { SetInput } from './SetInput';
 
 interface SetHeaderProps {

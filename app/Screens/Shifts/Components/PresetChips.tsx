@@ -1,11 +1,10 @@
 import { Chip } from '@Components/Chip';
-import { SPACING } from '@Constants/Theme';
+import { ChipStrip } from '@Components/ChipStrip';
 import { SHIFT_KINDS, type ShiftTemplate } from '@Domain/Schedule/shift';
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { joinDetails } from '@Utils/text';
-import { ScrollView, StyleSheet } from 'react-native';
 
 interface PresetChipsProps {
   presets: readonly ShiftTemplate[];
@@ -20,13 +19,7 @@ export function PresetChips({ presets, verb, onPress }: PresetChipsProps): React
   if (presets.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <ChipStrip>
       {presets.map((preset, index) => {
         const { name, color } = getWorkplace(workplaces, preset.workplaceId);
         const label = joinDetails(formatTimeSpan(preset), name);
@@ -41,11 +34,6 @@ export function PresetChips({ presets, verb, onPress }: PresetChipsProps): React
           />
         );
       })}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

@@ -3,9 +3,9 @@ import { describeAdditions, planShiftAdditions } from '@Domain/Schedule/shiftOve
 import { useBuildShiftSaves } from '@Hooks/useBuildShiftSaves';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useNearbyShifts } from '@Hooks/useNearbyShifts';
+import { useShiftPresets } from '@Hooks/useShiftPresets';
 import { getBoundingRange, type IsoDate } from '@Utils/dates';
 
-import { useShiftPresets } from '../hooks/useShiftPresets';
 import { PresetChips } from './PresetChips';
 
 interface QuickAddPresetsProps {

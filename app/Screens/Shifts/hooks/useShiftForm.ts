@@ -19,6 +19,7 @@ import { showErrorMessage } from '@Hooks/flashMessages';
 import { useBuildShiftSaves } from '@Hooks/useBuildShiftSaves';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
 import { useNearbyShifts } from '@Hooks/useNearbyShifts';
+import { useShiftPresets } from '@Hooks/useShiftPresets';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { useZodForm, type ZodForm } from '@Hooks/useZodForm';
 import { useIsFocused } from '@react-navigation/native';
@@ -27,8 +28,6 @@ import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import { getBoundingRange, type IsoDate } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
 import { useWatch } from 'react-hook-form';
-
-import { useShiftPresets } from './useShiftPresets';
 
 export type ShiftForm = ZodForm<typeof shiftFormSchema>;
 

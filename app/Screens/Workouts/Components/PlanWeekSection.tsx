@@ -9,10 +9,10 @@ import type { PlanWeek } from '@Domain/Workouts/Planning/planDraft';
 import { getPlacementReason, PLACEMENT_REASON_LABELS } from '@Domain/Workouts/Planning/slots';
 import type { WorkoutPlan } from '@Domain/Workouts/workoutPlan';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFormatStart } from '@Hooks/useFormatStart';
 import { formatCount, formatDuration, joinDetails } from '@Utils/text';
 import { useState } from 'react';
 
-import { useFormatStart } from '../hooks/useFormatStart';
 import { WorkoutSheet } from './WorkoutSheet';
 
 interface PlanWeekSectionProps {

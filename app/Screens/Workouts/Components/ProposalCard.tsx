@@ -9,9 +9,9 @@ import { RADIUS, SPACING } from '@Constants/Theme';
 import type { ConflictCause, Proposal } from '@Domain/Workouts/Conflicts/conflicts';
 import type { Session } from '@Domain/Workouts/session';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFormatStart } from '@Hooks/useFormatStart';
 import { createThemedStyles } from '@Hooks/useTheme';
 
-import { useFormatStart } from '../hooks/useFormatStart';
 import { ReasonRow } from './ReasonRow';
 
 const CAUSE_LABELS: Record<ConflictCause['type'], string> = {

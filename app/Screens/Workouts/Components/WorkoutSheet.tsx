@@ -1,12 +1,12 @@
 import { Caption } from '@Components/Caption';
+import { ExerciseThumbnail } from '@Components/ExerciseThumbnail';
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import type { Session, SessionExercise } from '@Domain/Workouts/session';
 import type { WorkoutPlan } from '@Domain/Workouts/workoutPlan';
 import { useGetAdaptation } from '@Hooks/useAdaptSession';
 import { useExercises } from '@Hooks/useExercises';
-import { ExerciseThumbnail } from '@Screens/Exercises/Components/ExerciseThumbnail';
-import { useSetFormatters } from '@Screens/Sessions/hooks/useSetFormatters';
+import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { joinDetails } from '@Utils/text';
 
 import { PlanReasons } from './PlanReasons';

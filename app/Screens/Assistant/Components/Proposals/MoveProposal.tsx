@@ -1,9 +1,9 @@
 import { placeMoves } from '@Domain/Assistant/workoutChanges';
 import type { MoveChange } from '@Generated/types.gen';
 import { useFormatters } from '@Hooks/useDeviceState';
+import { useFormatStart } from '@Hooks/useFormatStart';
 import { useReadTimeline } from '@Hooks/useReadTimeline';
 import { useSessions } from '@Hooks/useSessions';
-import { useFormatStart } from '@Screens/Workouts/hooks/useFormatStart';
 import type { RecordChange } from '@Stores/recordChanges';
 import { buildSessionEdit } from '@Stores/sessionRecords';
 import { getTimePart } from '@Utils/clockTimes';

@@ -1,7 +1,8 @@
 import { createDefaultTargets, FOOD_TARGETS_ID, type FoodTargets } from '@Domain/Food/foodTargets';
-import { usePreferences } from '@Hooks/usePreferences';
-import { useRecords } from '@Hooks/useRecords';
 import { foodTargetsCollection } from '@Services/Storage/collections/foodCollections';
+
+import { usePreferences } from './usePreferences';
+import { useRecords } from './useRecords';
 
 export function useFoodTargets(): FoodTargets {
   const { volumeUnit } = usePreferences();

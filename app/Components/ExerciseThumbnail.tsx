@@ -1,10 +1,11 @@
-import { Icon } from '@Components/Icon';
 import { EXERCISE_STILLS } from '@Constants/ExercisePreviewAssets';
 import { PREVIEW_BACKGROUND_COLOR } from '@Constants/ExercisePreviewFormat';
 import { RADIUS } from '@Constants/Theme';
 import type { Exercise } from '@Domain/Workouts/exercise';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
 
 /** Decorative: the exercise's still, or an icon if it has none. */
 export function ExerciseThumbnail({ exercise }: { exercise: Exercise }): React.ReactNode {

@@ -2,10 +2,11 @@ import type { Exercise } from '@Domain/Workouts/exercise';
 import type { SessionSet } from '@Domain/Workouts/session';
 import type { Metric } from '@Domain/Workouts/Sessions/metrics';
 import { formatWeight, fromKilograms } from '@Domain/Workouts/weights';
-import { useFormatters } from '@Hooks/useDeviceState';
-import { usePreferences } from '@Hooks/usePreferences';
 import { formatCount } from '@Utils/text';
 import { uniq } from 'es-toolkit';
+
+import { useFormatters } from './useDeviceState';
+import { usePreferences } from './usePreferences';
 
 interface SetFormatters {
   formatMetric(metric: Metric, value: number): string;

@@ -1,6 +1,7 @@
-import { useFormatters } from '@Hooks/useDeviceState';
 import { getDatePart, getTimePart, type LocalDateTime } from '@Utils/clockTimes';
 import { joinDetails } from '@Utils/text';
+
+import { useFormatters } from './useDeviceState';
 
 /** Returns the function that formats a session's start, as in "Wed, Mar 3 · 18:00". */
 export function useFormatStart(): (startAt: LocalDateTime) => string {

@@ -1,8 +1,9 @@
 import { getAmount, type Portion } from '@Domain/Food/portion';
 import { VOLUME_UNITS } from '@Domain/Food/water';
-import { useFormatters } from '@Hooks/useDeviceState';
-import { usePreferences } from '@Hooks/usePreferences';
 import { joinDetails } from '@Utils/text';
+
+import { useFormatters } from './useDeviceState';
+import { usePreferences } from './usePreferences';
 
 interface FoodFormatters {
   formatKcal(kcal: number): string;

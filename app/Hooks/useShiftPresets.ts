@@ -1,11 +1,12 @@
 import type { ShiftTemplate } from '@Domain/Schedule/shift';
 import { listShiftPresets } from '@Domain/Schedule/shiftQueries';
 import { getWorkplace } from '@Domain/Schedule/workplace';
-import { useRecords } from '@Hooks/useRecords';
-import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { addDays, type IsoDate } from '@Utils/dates';
 import { useMemo } from 'react';
+
+import { useRecords } from './useRecords';
+import { useWorkplaces } from './useWorkplaces';
 
 const NEARBY_DATE_COUNT = 15;
 
