@@ -21,6 +21,11 @@ function checkBundles(): void {
       projectSources.filter((source) => /^\/(dev|tests|benchmarks)\//.test(source)),
       [],
     );
+    const otherHealthLibrary = sourceMapPath.includes('ios') ? 'health-connect/' : 'healthkit/';
+    assert.deepEqual(
+      sources.filter((source) => source.includes(otherHealthLibrary)),
+      [],
+    );
   }
 }
 

@@ -21,7 +21,6 @@ import { useEnterChallenge } from './hooks/useEnterChallenge';
 const METRIC_CHOICES = challengeFormSchema.shape.metric.options.map((value) => ({
   value,
   label: METRICS[value].label,
-  icon: METRICS[value].icon,
 }));
 
 export function NewChallengeScreen(): React.ReactNode {

@@ -44,7 +44,7 @@ export function InviteSheet({ challenge, inviteCode, onClose }: InviteSheetProps
         <AppText selectable variant="display" align="center" style={styles.code}>
           {inviteCode}
         </AppText>
-        <Caption align="center">Anyone with this code can join, up to 50 people.</Caption>
+        <Caption align="center">Up to 50 people can take part with this code.</Caption>
       </Card>
       <Button icon="share-outline" label="Share invite" onPress={shareInvite} />
       <Button variant="text" label="Get a new code" onPress={replaceCode} />
