@@ -4,7 +4,7 @@ import httpx
 import pytest
 from websockets import ConnectionClosedOK, InvalidStatus
 
-from benchmarks.serving import serve_app
+from dev.serving import serve_app
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Runs an app in its own Uvicorn process, so that the load generator does not share its CPU."""
+"""Runs an app in its own Uvicorn process, for tests and benchmarks."""
 
 import os
 import socket
