@@ -5,8 +5,9 @@ from fastapi import Depends
 
 from rotalift.auth.dependencies import CurrentUser
 from rotalift.challenges.errors import OwnerRequiredError
-from rotalift.challenges.lookups import get_joined_challenge, lock_user
+from rotalift.challenges.lookups import get_joined_challenge
 from rotalift.challenges.models import Challenge
+from rotalift.deletion.locking import lock_active_user
 from rotalift.dependencies import DatabaseSession
 
 
@@ -14,7 +15,8 @@ async def lock_joined_challenge(
     challenge_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> Challenge:
     """Serialize the changes to one challenge. The membership is read after the lock is held."""
-    await lock_user(session=session, user=user)
+    # A consent change and a deletion also lock the user first, so neither interleaves with this.
+    await lock_active_user(session=session, user=user)
     await session.get(Challenge, challenge_id, with_for_update=True)
     return await get_joined_challenge(session=session, challenge_id=challenge_id, user_id=user.id)
 

@@ -1,4 +1,4 @@
-"""Row lookups that also check access. To avoid deadlocks, lock the user before a challenge."""
+"""Row lookups that also check access."""
 
 from uuid import UUID
 
@@ -6,7 +6,6 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rotalift.accounts.models import User
-from rotalift.auth.errors import AccountDeletedError
 from rotalift.challenges.errors import (
     ChallengeNotFoundError,
     MemberNotFoundError,
@@ -19,13 +18,6 @@ def select_joined_challenge_ids(user_id: UUID) -> Select[UUID]:
     return select(ChallengeMember.challenge_id).where(
         ChallengeMember.user_id == user_id, ChallengeMember.is_active
     )
-
-
-async def lock_user(*, session: AsyncSession, user: User) -> None:
-    """Reload `user`, and make a concurrent deletion or consent change wait for the commit."""
-    await session.refresh(user, with_for_update={"read": True})
-    if user.deleted_at is not None:
-        raise AccountDeletedError(f"account {user.id} was deleted")
 
 
 async def get_joined_challenge(

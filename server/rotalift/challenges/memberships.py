@@ -17,9 +17,10 @@ from rotalift.challenges.errors import (
     InviteNotFoundError,
     MemberRemovedError,
 )
-from rotalift.challenges.lookups import get_member, lock_user
+from rotalift.challenges.lookups import get_member
 from rotalift.challenges.models import Challenge, ChallengeMember
 from rotalift.challenges.schemas import ChallengeRequest
+from rotalift.deletion.locking import lock_active_user
 
 MAX_MEMBER_COUNT = 50
 INVITE_CODE_LENGTH = 8
@@ -61,7 +62,7 @@ async def create_challenge(
     *, session: AsyncSession, user: User, request: ChallengeRequest
 ) -> Challenge:
     validate_dates(start_date=request.start_date, end_date=request.end_date)
-    await lock_user(session=session, user=user)
+    await lock_active_user(session=session, user=user)
     invite_code = await generate_invite_code(session)
     challenge = Challenge(**request.model_dump(), owner_id=user.id, invite_code=invite_code)
     session.add(challenge)
@@ -72,7 +73,7 @@ async def create_challenge(
 
 async def join_challenge(*, session: AsyncSession, user: User, invite_code: str) -> Challenge:
     """The row lock holds MAX_MEMBER_COUNT under concurrent joins."""
-    await lock_user(session=session, user=user)
+    await lock_active_user(session=session, user=user)
     challenge = await session.scalar(
         select(Challenge).where(Challenge.invite_code == invite_code).with_for_update()
     )
