@@ -1,7 +1,8 @@
 """A scripted Chat Completions provider. It ignores photos and returns a sample of each card."""
 
 import json
-from datetime import UTC, date, datetime, timedelta
+import re
+from datetime import date, timedelta
 from typing import Any
 
 import httpx
@@ -21,8 +22,8 @@ SAMPLE_ROSTER_ENTRIES: list[Json] = [
 ]
 
 
-def format_date_after(day_count: int) -> str:
-    return str(datetime.now(UTC).date() + timedelta(days=day_count))
+def add_days(iso_date: str, day_count: int) -> str:
+    return str(date.fromisoformat(iso_date) + timedelta(days=day_count))
 
 
 def build_workout_change(document: Json) -> Json:
@@ -38,15 +39,14 @@ def build_workout_change(document: Json) -> Json:
             "replacementId": min(set(exercise_ids) - set(session["exerciseIds"])),
         }
     if session and "move" in message:
-        next_date = date.fromisoformat(session["date"]) + timedelta(days=1)
-        move = {"sessionId": session["id"], "date": str(next_date), "time": None}
+        move = {"sessionId": session["id"], "date": add_days(session["date"], 1), "time": None}
         return {"type": "move", "moves": [move]}
     sets = [{"reps": 5, "weight": 80}] * 3
     return {
         "type": "log",
         "sessionId": None,
         "title": "Strength",
-        "date": format_date_after(-1),
+        "date": add_days(document["today"], -1),
         "time": None,
         "durationMinutes": 30,
         "exercises": [{"exerciseId": exercise_ids[0], "weightUnit": "kg", "sets": sets}],
@@ -69,9 +69,9 @@ def build_plan_change(document: Json) -> Json:
 
 def build_change(kind: str, document: Json) -> Json | None:
     match kind:
-        case "change":
+        case "change" if document["exercises"]:
             return build_workout_change(document)
-        case "plan":
+        case "plan" if document["exercises"]:
             return build_plan_change(document)
         case "meal":
             foods = [
@@ -81,7 +81,7 @@ def build_change(kind: str, document: Json) -> Json | None:
             return {"type": "meal", "date": None, "slot": None, "foods": foods}
         case "roster" | "schedule":
             entries = [
-                {"date": format_date_after(day_count), **entry}
+                {"date": add_days(document["today"], day_count), **entry}
                 for day_count, entry in enumerate(SAMPLE_ROSTER_ENTRIES, start=1)
             ]
             return {"type": "roster", "unpaidBreakMinutes": None, "entries": entries}
@@ -101,6 +101,7 @@ def answer_request(request: httpx.Request) -> httpx.Response:
     body = json.loads(request.content)
     kind = body["response_format"]["json_schema"]["name"]
     document = json.loads(body["messages"][-1]["content"][0]["text"])
+    document["today"] = re.findall(r"Today is \w+ ([\d-]+)", body["messages"][0]["content"])[0]
     text = "This is a sample answer from the scripted provider."
     return build_completion(json.dumps({"text": text, "change": build_change(kind, document)}))
 

@@ -13,11 +13,11 @@ from rotalift.challenges.scores import save_score
 
 SAMPLE_INVITE_CODE = "WARD3ACE"
 SAMPLE_SCORES = {
-    "Priya": ScoreRequest(metric="steps", total=41_250),
-    "Marcus": ScoreRequest(metric="steps", total=36_900),
-    "Elena": ScoreRequest(metric="steps", total=36_900),
-    "Tom": ScoreRequest(metric="steps", total=5_480),
-    "Grace": ScoreRequest(metric="workouts", total=3),
+    "Night team": ScoreRequest(metric="steps", total=41_250),
+    "Bay 4": ScoreRequest(metric="steps", total=36_900),
+    "Triage": ScoreRequest(metric="steps", total=36_900),
+    "Front desk": ScoreRequest(metric="steps", total=5_480),
+    "Pharmacy": ScoreRequest(metric="workouts", total=3),
 }
 
 

@@ -23,7 +23,7 @@ export interface OwnScore {
 }
 
 /** Reads the user's total in each challenge that accepts scores, while score sharing is on. */
-export function useOwnScores(): UseQueryResult<OwnScore[]> {
+export function useOwnScores(refetchInterval: number | false): UseQueryResult<OwnScore[]> {
   const { health } = useServices();
   const { status, account } = useAccount();
   const sessions = useSessions();
@@ -56,5 +56,6 @@ export function useOwnScores(): UseQueryResult<OwnScore[]> {
     queryKey: [HEALTH_QUERY_KEY, 'scores', account?.id, hasHealthConsent, challenges],
     queryFn: () => Promise.all(challenges.map(readScore)),
     enabled: challenges.length > 0,
+    refetchInterval,
   });
 }

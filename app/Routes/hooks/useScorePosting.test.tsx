@@ -1,6 +1,6 @@
 import type { FakeHealthService } from '@Dev/fakes/FakeHealthService';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openMoreRow } from '@Tests/support/accountActions';
 import {
   createChallengeServices,
@@ -34,6 +34,8 @@ function expectLatestScore(services: TestServices, metric: string, total: number
     expect(listRequestBodies(services, SCORE_ROUTE).at(-1)).toEqual({ metric, total }),
   );
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('posts the first score only after the user agrees', async () => {
   const services = await openBoard();
@@ -132,6 +134,21 @@ test('Retry posts a total that failed to send', async () => {
   services.api.isReachable = true;
   services.api.requests.length = 0;
   await pressControl('Retry');
+
+  await expectLatestScore(services, 'steps', 7000);
+});
+
+test('posts a total again after an outage, without a tap', async () => {
+  jest.useFakeTimers();
+  const services = await renderSharingApp({});
+  services.api.isReachable = false;
+  services.health.totals.steps = 7000;
+  await changeAppState('active');
+  await expectLatestScore(services, 'steps', 7000);
+
+  services.api.isReachable = true;
+  services.api.requests.length = 0;
+  await act(() => jest.advanceTimersByTimeAsync(16_000));
 
   await expectLatestScore(services, 'steps', 7000);
 });

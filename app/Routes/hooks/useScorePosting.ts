@@ -3,22 +3,23 @@ import type { Client } from '@Generated/client';
 import { postScore } from '@Generated/sdk.gen';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { useApiClient } from '@Hooks/useAccount';
-import { getErrorCode } from '@Services/Api/apiErrors';
+import { getErrorCode, isConnectionFailure } from '@Services/Api/apiErrors';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { type OwnScore, useOwnScores } from './useOwnScores';
 
+const RETRY_INTERVAL_MILLISECONDS = 15_000;
+
 /**
- * Posts the totals after each read. Like every query, they are read again on foreground, on
- * reconnecting and on Retry, so a failed post needs no queue.
+ * Posts the totals after each read. They are read again on foreground, on reconnecting, on Retry
+ * and at intervals during an outage, so a failed post needs no queue.
  */
 export function useScorePosting(): void {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const { data: ownScores, dataUpdatedAt, isFetching } = useOwnScores();
 
-  const { mutateAsync: sendScore } = useMutation({
+  const { mutateAsync: sendScore, error: postError } = useMutation({
     // Mutations of one scope run in order, so an older total never overtakes a newer one.
     scope: { id: 'scorePosting' },
     mutationFn: ({ client, challenge, score }: OwnScore & { client: Client }) =>
@@ -29,6 +30,8 @@ export function useScorePosting(): void {
       }
     },
   });
+  const retryInterval = isConnectionFailure(postError) && RETRY_INTERVAL_MILLISECONDS;
+  const { data: ownScores, dataUpdatedAt, isFetching } = useOwnScores(retryInterval);
 
   useEffect(() => {
     if (!ownScores || isFetching) return;

@@ -1,15 +1,13 @@
-import { isAxiosError, isCancel } from 'axios';
+import { isCancel } from 'axios';
 import { createStore } from 'zustand/vanilla';
+
+import { isConnectionFailure } from './apiErrors';
 
 export interface ConnectionState {
   isOnline: boolean;
   /** Whether the latest request got no reply or a 5xx status. */
   hasFailed: boolean;
   slowRequestCount: number;
-}
-
-function isConnectionFailure(error: unknown): boolean {
-  return isAxiosError(error) && (!error.response || error.response.status >= 500);
 }
 
 /** Collects what the retry banner shows. */

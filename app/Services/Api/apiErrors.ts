@@ -20,10 +20,16 @@ export function getErrorCode(error: unknown): string {
   return zErrorResponse.safeParse(error.response.data).data?.code ?? 'unexpected_error';
 }
 
+/** Whether the request got no reply or a 5xx status. */
+export function isConnectionFailure(error: unknown): boolean {
+  return isAxiosError(error) && (!error.response || error.response.status >= 500);
+}
+
 export type ErrorMessages = Record<string, string>;
 
 const COMMON_MESSAGES: ErrorMessages = {
   network_error: "Couldn't reach Rotalift. Check your connection and try again.",
+  service_unavailable: 'Rotalift is unavailable right now. Try again in a few minutes.',
   rate_limited: 'Too many tries. Wait a while, then try again.',
   signed_out: 'Sign in to continue.',
   session_expired: 'Sign in again to continue.',
