@@ -1,13 +1,12 @@
-import type { RecordKey } from '@Generated/types.gen';
+import { updateConsent } from '@Generated/sdk.gen';
 import type { ApiConfig } from '@Services/Api/ApiConfig';
 import { getErrorCode } from '@Services/Api/apiErrors';
-import { formatRecordKey } from '@Services/Storage/ChangeQueue';
-import { findSyncedCollection, SYNCED_COLLECTIONS } from '@Services/Sync/syncedCollections';
 import { SyncEngine } from '@Services/Sync/SyncEngine';
 import { AccountSession } from '@Stores/AccountSession';
 import { RecordStores } from '@Stores/RecordStores';
 import { MemorySecureStorageService } from '@Tests/support/MemorySecureStorageService';
 import { MemoryStorageService } from '@Tests/support/MemoryStorageService';
+import axios from 'axios';
 import { noop } from 'es-toolkit';
 
 const EXPECTED_ERROR_CODES = ['network_error', 'sync_consent_required'];
@@ -44,6 +43,17 @@ export class SimulatedPhone {
     this.engine = new SyncEngine(client, this.stores.activeOwnerStore.getState().account, clock);
   }
 
+  async signIn(email: string) {
+    await axios.post(`${this.api.baseUrl}/auth/code`, { email });
+    const { data } = await axios.get(`${this.api.baseUrl}/dev/code`, { params: { email } });
+    await this.session.signIn({ email, code: data.code }, async () => true);
+    this.restartApp();
+  }
+
+  enableSync() {
+    return this.session.changeAccount((client) => updateConsent({ client, body: { sync: true } }));
+  }
+
   async runSync() {
     this.isSyncing = true;
     try {
@@ -68,22 +78,5 @@ export class SimulatedPhone {
     }
     this.storage.onWrite = noop;
     this.restartApp();
-  }
-
-  getUpdatedAt({ collection, id }: RecordKey) {
-    return this.engine.storage.getTable(findSyncedCollection(collection)!).getEntry(id)?.updatedAt;
-  }
-
-  /** Returns each record that the screens would show, as a key and record pair. */
-  listRecords() {
-    return SYNCED_COLLECTIONS.flatMap((collection) =>
-      this.stores
-        .getReader(collection)
-        .listAll()
-        .map(
-          (record) =>
-            [formatRecordKey({ collection: collection.name, id: record.id }), record] as const,
-        ),
-    );
   }
 }

@@ -84,6 +84,19 @@ test('erasing leaves no record, email or token in any storage', async () => {
   );
 });
 
+test('erased shifts leave the calendar without a restart', async () => {
+  const services = await renderAccount();
+  await screen.findAllByLabelText(/Depot/);
+  await openMoreRow('Your account');
+  await pressControl(/Delete account/);
+
+  await pressControl('Erase it');
+  await confirmDeletion(services);
+
+  await openTab('Calendar');
+  expect(screen.queryAllByLabelText(/Depot/)).toEqual([]);
+});
+
 test('canceling the confirmation sends nothing', async () => {
   const services = await openDeletion();
 

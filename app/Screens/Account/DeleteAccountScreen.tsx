@@ -45,7 +45,7 @@ export function DeleteAccountScreen(): React.ReactNode {
       <AppText>
         {isDeleted
           ? 'This account has been deleted. Nothing on this phone has changed yet.'
-          : "You're signed out on every phone and leave your challenges right away. Everything stored with your account is erased within 30 days. This can't be undone."}
+          : "Deleting your account signs you out on every phone and removes you from your challenges. Everything stored with it is erased within 30 days. This can't be undone."}
       </AppText>
       <Banner
         tone="warning"

@@ -60,7 +60,7 @@ test('More shows the last sync and the pending count', async () => {
 
   await addWater();
 
-  expect(screen.getByText('1 change waiting · Last synced today at 09:00')).toBeOnTheScreen();
+  expect(screen.getByText('1 change waiting Last synced today at 09:00')).toBeOnTheScreen();
 });
 
 test('reconnecting sends the offline edits at once', async () => {
@@ -106,6 +106,21 @@ test('turning sync off stops all sync traffic', async () => {
   await changeAppState('active');
 
   expect(api.requests.filter(({ route }) => route.includes('/sync/'))).toEqual([]);
+});
+
+test('an edit made while sync was off is uploaded when it is turned on', async () => {
+  const { api } = await turnSyncOff('Keep');
+  await pressControl('Back');
+  await addWater();
+
+  await pressControl(/Sync Off/);
+  await setSwitch('Account sync', true);
+
+  await waitFor(() =>
+    expect(api.listRequests('POST /sync/push').at(-1)?.body.changes).toMatchObject([
+      { record: { ml: 250 } },
+    ]),
+  );
 });
 
 test.each([

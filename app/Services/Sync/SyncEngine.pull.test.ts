@@ -33,6 +33,18 @@ test('a pull skips what this phone has just pushed', async () => {
   expect(phone.services.api.listRequests('GET /sync/pull').at(-1)?.query.since).toBe('1');
 });
 
+test('a new generation is pulled from its start', async () => {
+  const phone = await createSyncedPhone();
+  const { accountServer, api } = phone.services;
+  phone.saveEvent('Dentist');
+  await phone.runSync();
+  accountServer.syncServer.eraseRecords(accountServer.getAccount());
+
+  await phone.runSync();
+
+  expect(api.listRequests('GET /sync/pull').at(-1)?.query.since).toBe('0');
+});
+
 test.each([
   [-1, 'Local'],
   [0, 'Remote'],

@@ -5,6 +5,7 @@ import { useSyncSummary } from '@Hooks/useSyncSummary';
 import { useTierSummary } from '@Hooks/useTierSummary';
 import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '@Utils/text';
+import { compact } from 'es-toolkit';
 
 function SyncRow(): React.ReactNode {
   const navigation = useNavigation();
@@ -14,7 +15,7 @@ function SyncRow(): React.ReactNode {
     <ListRow
       icon="sync-outline"
       title="Sync"
-      subtitle={joinDetails(title, detail)}
+      subtitle={compact([title, detail]).join('\n')}
       warning={warning}
       onPress={() => navigation.navigate('Sync')}
     />
