@@ -2,7 +2,7 @@ import {
   eventCollection,
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openMoreRow } from '@Tests/support/accountActions';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { changeAppState, listStoredRecords, restartApp } from '@Tests/support/renderApp';
@@ -15,11 +15,14 @@ const CHOICE_CASES = [
   { choice: 'Erase it', expectedCounts: { shifts: 0, events: 0 } },
 ];
 
-function renderAccount() {
-  return renderSignedInApp({
+/** Waits for the first sync, so that no request of its own overlaps the test. */
+async function renderAccount() {
+  const services = await renderSignedInApp({
     consent: { sync: true },
     records: buildScheduleRecords({ shifts: [buildShift()], events: [buildEvent()] }),
   });
+  await waitFor(() => expect(services.api.listRequests('POST /sync/push')).toHaveLength(1));
+  return services;
 }
 
 async function openDeletion() {
