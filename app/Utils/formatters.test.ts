@@ -19,6 +19,12 @@ test("follows the phone's 12-hour clock", () => {
   expect(american.formatTime('00:30')).toMatch(/^12:30\sAM$/);
 });
 
+test('shows a range of one day as that date', () => {
+  expect(british.formatDateRange({ startDate: '2027-02-01', endDate: '2027-02-01' })).toBe(
+    '1 Feb 2027',
+  );
+});
+
 test('names both years of a range across the year end', () => {
   expect(british.formatDateRange({ startDate: '2026-12-28', endDate: '2027-01-03' })).toBe(
     '28 Dec 2026 – 3 Jan 2027',

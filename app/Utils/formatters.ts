@@ -98,6 +98,7 @@ export function createFormatters(locale: {
     formatDateRange: ({ startDate, endDate }, today) => {
       const endYear = endDate.slice(0, 4);
       const endStyle = today?.startsWith(endYear) ? 'dayMonth' : 'withYear';
+      if (startDate === endDate) return formatDate(endDate, endStyle);
       const startStyle = startDate.startsWith(endYear) ? 'dayMonth' : endStyle;
       return `${formatDate(startDate, startStyle)} – ${formatDate(endDate, endStyle)}`;
     },

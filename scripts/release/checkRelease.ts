@@ -40,6 +40,7 @@ function checkAndroidProject(): void {
       'CAMERA',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'health.READ_ACTIVE_CALORIES_BURNED',
       'health.READ_STEPS',

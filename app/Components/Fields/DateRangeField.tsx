@@ -1,4 +1,4 @@
-import type { DateRange } from '@Utils/dates';
+import { addDays, countDaysBetween, type DateRange, type IsoDate } from '@Utils/dates';
 
 import { DateTimeField } from './DateTimeField';
 import { Field } from './Field';
@@ -9,6 +9,13 @@ interface DateRangeFieldProps {
   onChange(value: DateRange): void;
   error?: string;
   hint?: string;
+}
+
+/** A `startDate` after the end moves the whole range. */
+function setStartDate(range: DateRange, startDate: IsoDate): DateRange {
+  if (startDate <= range.endDate) return { startDate, endDate: range.endDate };
+  const dayCount = Math.max(countDaysBetween(range.startDate, range.endDate), 0);
+  return { startDate, endDate: addDays(startDate, dayCount) };
 }
 
 export function DateRangeField({
@@ -24,9 +31,7 @@ export function DateRangeField({
           mode="date"
           label="First day"
           value={value.startDate}
-          onChange={(startDate) =>
-            onChange({ startDate, endDate: startDate > value.endDate ? startDate : value.endDate })
-          }
+          onChange={(startDate) => onChange(setStartDate(value, startDate))}
         />
         <DateTimeField
           mode="date"

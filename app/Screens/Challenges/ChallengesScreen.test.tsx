@@ -58,6 +58,15 @@ test('creates a challenge and opens its board', async () => {
   ]);
 });
 
+test('a first day after the last day moves the whole week', async () => {
+  await openChallenges();
+  await pressControl('New challenge');
+
+  await pickValue('First day', '2027-04-01');
+
+  expect(screen.getByLabelText(/^Last day: .*Apr 7/)).toBeOnTheScreen();
+});
+
 test('creating needs a display name, and suggests none', async () => {
   const services = await openChallenges(undefined, { account: { displayName: null } });
   await pressControl('New challenge');

@@ -42,7 +42,7 @@ test('explains a denied permission and stays off', async () => {
 
   await turnOnShiftReminders();
 
-  expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
+  expect(screen.getByText(/Notifications or alarms are turned off/)).toBeOnTheScreen();
   expect(push.scheduledMessages).toEqual([]);
 });
 

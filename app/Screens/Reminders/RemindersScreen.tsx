@@ -50,7 +50,7 @@ export function RemindersScreen(): React.ReactNode {
       {isDenied && (
         <Banner
           tone="warning"
-          message="Notifications are turned off for Rotalift. Allow them to get reminders."
+          message="Notifications or alarms are turned off for Rotalift. Allow them to get reminders."
           action={{ label: 'Settings', onPress: () => Linking.openSettings() }}
         />
       )}

@@ -29,7 +29,9 @@ export function createLocalPushService(): PushService {
   return {
     async register() {
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).granted;
+      if (!(await Notifications.requestPermissionsAsync()).granted) return false;
+      // Android may deliver an inexact alarm an hour late, which is after the shift has started.
+      return (await Notifications.requestExactAlarmPermissionsAsync()).granted;
     },
 
     onMessage(listener) {
