@@ -74,6 +74,23 @@ test('asks for a missing rate instead of showing 0.00, and then applies it to pa
   );
 });
 
+test('opens on the employer of the usual shift', async () => {
+  await openHours({
+    workplaces: [
+      buildWorkplace(),
+      buildWorkplace({ id: 'agency', name: 'Agency', paySettingsId: 'agency' }),
+    ],
+    paySettings: [buildPaySettings(), buildPaySettings({ id: 'agency' })],
+    shifts: [
+      buildShift({ date: '2027-03-01' }),
+      buildShift({ date: '2027-03-02' }),
+      buildShift({ date: '2027-03-03', workplaceId: 'agency' }),
+    ],
+  });
+
+  expect(screen.getByTestId('Scheduled total')).toHaveTextContent('Scheduled16 h$320.00 projected');
+});
+
 test('switches between employers', async () => {
   await openHours({
     workplaces: [

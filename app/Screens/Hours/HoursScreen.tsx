@@ -5,6 +5,7 @@ import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { useToday } from '@Hooks/useDeviceState';
 import { useEmployers } from '@Hooks/useEmployers';
+import { useShiftPresets } from '@Hooks/useShiftPresets';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -15,7 +16,13 @@ export function HoursScreen(): React.ReactNode {
   const today = useToday();
   const employers = useEmployers();
   const [chosenId, setChosenId] = useState<string>();
-  const employer = employers.find(({ paySettings }) => paySettings.id === chosenId) ?? employers[0];
+  const [usualShift] = useShiftPresets(today);
+  const employer =
+    employers.find(({ paySettings }) => paySettings.id === chosenId) ??
+    employers.find(({ workplaces }) =>
+      workplaces.some(({ id }) => id === usualShift?.workplaceId),
+    ) ??
+    employers[0];
 
   if (!employer) {
     return (
