@@ -11,6 +11,10 @@ import {
   type CachedAccount,
   cachedAccountCollection,
 } from '@Services/Storage/collections/accountCollections';
+import {
+  cachedBoardCollection,
+  cachedSummariesCollection,
+} from '@Services/Storage/collections/challengeCollections';
 import { Mutex, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -127,7 +131,10 @@ export class AccountSession {
   }
 
   private closeDeletedAccount(choice: LocalDataChoice): void {
-    const { ownerId } = this.stores.activeOwnerStore.getState();
+    const { ownerId, deviceAccount } = this.stores.activeOwnerStore.getState();
+    // These hold other people's names and scores.
+    deviceAccount.eraseCollection(cachedSummariesCollection);
+    deviceAccount.eraseCollection(cachedBoardCollection);
     if (choice === 'keep') this.stores.moveRecords(ownerId, GUEST_OWNER_ID);
     else this.stores.eraseLocalData(ownerId);
     this.signOut();

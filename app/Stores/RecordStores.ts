@@ -11,6 +11,7 @@ import {
   shiftCollection,
   workplaceCollection,
 } from '@Services/Storage/collections/scheduleCollections';
+import { openAccountFiles } from '@Services/Storage/openAccountFiles';
 import { createRecordReader, type RecordReader } from '@Services/Storage/RecordReader';
 import { RecordStorage } from '@Services/Storage/RecordStorage';
 import type { RecordTable } from '@Services/Storage/RecordTable';
@@ -96,7 +97,7 @@ export class RecordStores {
   getOwnerStorages(ownerId: string): OwnerStorages {
     const storages = this.storagesByOwnerId.get(ownerId) ?? {
       ownerId,
-      account: this.openStorage(this.services.storage.openAccountStorage(ownerId), '', () =>
+      account: this.openStorage(openAccountFiles(this.services.storage, ownerId), '', () =>
         this.getClockOffset(ownerId),
       ),
       deviceAccount: this.openStorage(this.deviceKeyValues, `owner/${ownerId}/`),

@@ -6,16 +6,16 @@ function openLocalStorage(prefix: string): KeyValueStorage {
     getString: (key) => localStorage.getItem(prefix + key) ?? undefined,
     set: (key, value) => localStorage.setItem(prefix + key, value),
     remove: (key) => localStorage.removeItem(prefix + key),
-    getAllKeys: () =>
+    listKeys: (keyPrefix) =>
       Object.keys(localStorage)
-        .filter((key) => key.startsWith(prefix))
+        .filter((key) => key.startsWith(prefix + keyPrefix))
         .map((key) => key.slice(prefix.length)),
   };
 }
 
 export const browserStorageService: StorageService = {
   openDeviceStorage: () => openLocalStorage('device:'),
-  openAccountStorage: (ownerId) => openLocalStorage(`account-${ownerId}:`),
+  openAccountStorage: (fileName) => openLocalStorage(`account-${fileName}:`),
 };
 
 export const browserSecureStorageService: SecureStorageService = {

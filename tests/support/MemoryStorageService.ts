@@ -10,8 +10,8 @@ export class MemoryStorageService implements StorageService {
     return this.openInstance('device');
   }
 
-  openAccountStorage(ownerId: string) {
-    return this.openInstance(`account-${ownerId}`);
+  openAccountStorage(fileName: string) {
+    return this.openInstance(`account-${fileName}`);
   }
 
   private openInstance(name: string): KeyValueStorage {
@@ -19,7 +19,7 @@ export class MemoryStorageService implements StorageService {
     this.instances.set(name, values);
     return {
       getString: (key) => values.get(key),
-      getAllKeys: () => [...values.keys()],
+      listKeys: (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)),
       set: (key, value) => {
         this.onWrite(key, value);
         values.set(key, value);

@@ -1,3 +1,4 @@
+import { useDeletedAccountPrompt } from '../hooks/useDeletedAccountPrompt';
 import { useLaunchActions } from '../hooks/useLaunchActions';
 import { useReminderScheduling } from '../hooks/useReminderScheduling';
 import { useScorePosting } from '../hooks/useScorePosting';
@@ -5,6 +6,7 @@ import { useSyncScheduling } from '../hooks/useSyncScheduling';
 
 /** Effects that run whichever screen is open. As a component, they re-render no navigator. */
 export function BackgroundTasks(): React.ReactNode {
+  useDeletedAccountPrompt();
   useLaunchActions();
   useReminderScheduling();
   useScorePosting();

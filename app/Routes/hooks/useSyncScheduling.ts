@@ -3,12 +3,9 @@ import { useSyncScheduler } from '@Contexts/SyncProvider';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useDeletedAccountPrompt } from './useDeletedAccountPrompt';
-
 export function useSyncScheduling(): void {
   const { connection } = useAccountSession();
   const scheduler = useSyncScheduler();
-  useDeletedAccountPrompt();
 
   useEffect(() => {
     if (!scheduler) return undefined;

@@ -79,8 +79,7 @@ export class ChangeQueue {
 
   private loadChanges(): Map<string, QueuedChange> {
     const changes = this.storage
-      .getAllKeys()
-      .filter((key) => key.startsWith(KEY_PREFIX))
+      .listKeys(KEY_PREFIX)
       .map((key) => {
         const [collection = '', id = ''] = key.slice(KEY_PREFIX.length).split(' ');
         return { collection, id, sequence: Number(this.storage.getString(key)) };

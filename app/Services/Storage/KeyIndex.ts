@@ -11,7 +11,7 @@ function isDatePartition(partition: string): boolean {
 /** Groups one collection's keys by id and by partition: a date, undated or tombstone. */
 export class KeyIndex {
   private readonly partitionById = new Map<string, string>();
-  private readonly idsByPartition = new Map<string, Set<string>>();
+  private readonly idsByPartition = new Map<string, string[]>();
   private sortedDates: IsoDate[] | undefined;
 
   getPartition(id: string): string | undefined {
@@ -22,8 +22,8 @@ export class KeyIndex {
     return [...this.partitionById.keys()];
   }
 
-  listIds(partition: string): string[] {
-    return [...(this.idsByPartition.get(partition) ?? [])];
+  listIds(partition: string): readonly string[] {
+    return this.idsByPartition.get(partition) ?? [];
   }
 
   /** Returns the dates that have records, in ascending order. */
@@ -35,14 +35,19 @@ export class KeyIndex {
   setPartition(id: string, partition: string): void {
     if (this.partitionById.get(id) === partition) return;
     this.removeId(id);
+    this.addId(id, partition);
+  }
+
+  /** `id` must not be in the index. */
+  addId(id: string, partition: string): void {
     this.partitionById.set(id, partition);
 
     const ids = this.idsByPartition.get(partition);
     if (ids) {
-      ids.add(id);
+      ids.push(id);
       return;
     }
-    this.idsByPartition.set(partition, new Set([id]));
+    this.idsByPartition.set(partition, [id]);
     if (isDatePartition(partition)) {
       this.sortedDates?.splice(sortedIndex(this.sortedDates, partition), 0, partition);
     }
@@ -53,9 +58,9 @@ export class KeyIndex {
     if (partition === undefined) return;
     this.partitionById.delete(id);
 
-    const ids = this.idsByPartition.get(partition);
-    ids?.delete(id);
-    if (ids?.size) return;
+    const ids = this.idsByPartition.get(partition) ?? [];
+    ids.splice(ids.indexOf(id), 1);
+    if (ids.length > 0) return;
     this.idsByPartition.delete(partition);
     if (isDatePartition(partition)) {
       this.sortedDates?.splice(sortedIndex(this.sortedDates, partition), 1);

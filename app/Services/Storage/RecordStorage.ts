@@ -99,8 +99,8 @@ export class RecordStorage {
   private listKeys(): string[] {
     const { storage, keyPrefix } = this.context;
     return storage
-      .getAllKeys()
-      .filter((key) => key.startsWith(keyPrefix) && key !== FORMAT_VERSION_KEY)
+      .listKeys(keyPrefix)
+      .filter((key) => key !== FORMAT_VERSION_KEY)
       .map((key) => key.slice(keyPrefix.length));
   }
 

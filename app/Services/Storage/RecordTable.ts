@@ -124,18 +124,13 @@ export class RecordTable<Item extends StoredRecord> {
   private loadIndex(): KeyIndex {
     const prefix = `${this.context.keyPrefix}${this.collection.name}/`;
     const index = new KeyIndex();
-    for (const key of this.context.storage.getAllKeys()) {
-      if (!key.startsWith(prefix)) continue;
+    for (const key of this.context.storage.listKeys(prefix)) {
       const separatorIndex = key.indexOf('/', prefix.length);
       const partition = key.slice(prefix.length, separatorIndex);
       const id = key.slice(separatorIndex + 1);
       const otherPartition = index.getPartition(id);
-      index.setPartition(
-        id,
-        otherPartition === undefined
-          ? partition
-          : this.resolveDuplicate(id, partition, otherPartition),
-      );
+      if (otherPartition === undefined) index.addId(id, partition);
+      else index.setPartition(id, this.resolveDuplicate(id, partition, otherPartition));
     }
     return index;
   }

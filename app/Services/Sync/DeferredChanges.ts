@@ -39,9 +39,7 @@ export class DeferredChanges {
   }
 
   private getKeys(): Set<string> {
-    this.loadedKeys ??= new Set(
-      this.storage.getAllKeys().filter((key) => key.startsWith(KEY_PREFIX)),
-    );
+    this.loadedKeys ??= new Set(this.storage.listKeys(KEY_PREFIX));
     return this.loadedKeys;
   }
 }

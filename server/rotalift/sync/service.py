@@ -1,8 +1,8 @@
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rotalift.accounts.locking import lock_active_user
 from rotalift.accounts.models import User
-from rotalift.deletion.locking import lock_active_user
 from rotalift.sync.errors import SyncConsentRequiredError
 from rotalift.sync.models import SyncCounters, SyncRecord
 from rotalift.sync.schemas import PullResponse, PushedChange, PushResponse, RecordKey

@@ -9,9 +9,12 @@ interface ConsentSwitch {
 }
 
 /** Returns the `SwitchRow` props of one choice. The switch moves back if saving fails. */
-export function useConsentSwitch(choice: keyof Consent): ConsentSwitch {
+export function useConsentSwitch(choice: keyof Consent, onWithdrawn?: () => void): ConsentSwitch {
   const { status, account, updateConsent } = useAccount();
-  const update = useApiAction((isAllowed: boolean) => updateConsent({ [choice]: isAllowed }));
+  const update = useApiAction(async (isAllowed: boolean) => {
+    await updateConsent({ [choice]: isAllowed });
+    if (!isAllowed) onWithdrawn?.();
+  });
 
   return {
     value: update.isPending ? update.variables : Boolean(account?.consent[choice]),

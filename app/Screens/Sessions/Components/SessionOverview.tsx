@@ -24,12 +24,17 @@ export function SessionOverview({ session }: { session: Session }): React.ReactN
   const { formatMetric } = useSetFormatters();
   const { status, scheduledAt, durationMinutes, exercises } = session;
   const volume = calculateSessionVolume(session, useExercises().getExercise);
+  const isDone = status === 'done';
+  const setCount = isDone ? countDoneSets(session) : listSets(session).length;
+  const exerciseCount = exercises.filter(
+    ({ sets }) => !isDone || sets.some(({ done }) => done),
+  ).length;
   const totals = [
     { label: 'Length', value: formatDuration(durationMinutes) },
-    { label: 'Sets', value: status === 'done' ? countDoneSets(session) : listSets(session).length },
+    { label: setCount === 1 ? 'Set' : 'Sets', value: setCount },
     volume > 0
       ? { label: 'Volume', value: formatMetric('volume', volume) }
-      : { label: 'Exercises', value: exercises.length },
+      : { label: exerciseCount === 1 ? 'Exercise' : 'Exercises', value: exerciseCount },
   ];
 
   return (

@@ -1,0 +1,32 @@
+import { once } from 'es-toolkit';
+
+import { foodLogCollection, waterLogCollection } from './collections/foodCollections';
+import type { KeyValueStorage, StorageService } from './StorageService';
+
+const LARGE_COLLECTIONS = [foodLogCollection, waterLogCollection];
+
+/**
+ * Joins the files of `ownerId` into one key space. MMKV loads a file whole, so each large
+ * collection has its own, which opens on first use.
+ */
+export function openAccountFiles(storage: StorageService, ownerId: string): KeyValueStorage {
+  const mainFile = storage.openAccountStorage(ownerId);
+  const largeFiles = LARGE_COLLECTIONS.map(({ name }) => ({
+    keyPrefix: `${name}/`,
+    openFile: once(() => storage.openAccountStorage(`${ownerId}-${name}`)),
+  }));
+
+  const selectFile = (key: string): KeyValueStorage =>
+    largeFiles.find(({ keyPrefix }) => key.startsWith(keyPrefix))?.openFile() ?? mainFile;
+  const listAllKeys = (): string[] =>
+    [mainFile, ...largeFiles.map(({ openFile }) => openFile())].flatMap((file) =>
+      file.listKeys(''),
+    );
+
+  return {
+    getString: (key) => selectFile(key).getString(key),
+    set: (key, value) => selectFile(key).set(key, value),
+    remove: (key) => selectFile(key).remove(key),
+    listKeys: (prefix) => (prefix === '' ? listAllKeys() : selectFile(prefix).listKeys(prefix)),
+  };
+}
