@@ -1,3 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { useFonts } from 'expo-font';
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
 import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { FlashMessageHost } from '@Components/FlashMessageHost';
 import { AccountProvider } from '@Contexts/AccountProvider';
@@ -6,17 +16,8 @@ import { ServicesContext } from '@Contexts/ServicesContext';
 import { StoresProvider } from '@Contexts/StoresProvider';
 import { SyncProvider } from '@Contexts/SyncProvider';
 import { ThemeProvider } from '@Contexts/ThemeProvider';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
-import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { RootNavigator } from '@Routes/RootNavigator';
 import type { AppServices } from '@Services/AppServices';
-import { useFonts } from 'expo-font';
-import type { PropsWithChildren } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 const FONT_ASSETS = {
   SpaceGrotesk_400Regular,

@@ -34,7 +34,11 @@ module.exports = defineConfig([
   {
     plugins: { 'simple-import-sort': importSort },
     rules: {
-      'simple-import-sort/imports': 'error',
+      // Node modules, packages, the project's aliases, then relative paths.
+      'simple-import-sort/imports': [
+        'error',
+        { groups: [['^node:'], ['^@?[a-z]'], ['^@[A-Z]'], ['^\\.']] },
+      ],
       'no-nested-ternary': 'error',
       // TypeScript checks these without parsing every dependency again.
       'import/namespace': 'off',

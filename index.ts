@@ -1,7 +1,8 @@
-import { createReleaseApiConfig } from '@Services/Api/ApiConfig';
-import { createNativeServices } from '@Services/createNativeServices';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+
+import { createReleaseApiConfig } from '@Services/Api/ApiConfig';
+import { createNativeServices } from '@Services/createNativeServices';
 
 import { App } from './App';
 

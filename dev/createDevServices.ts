@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import type { ApiConfig } from '@Services/Api/ApiConfig';
 import type { AppServices } from '@Services/AppServices';
-import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { FakeBillingService } from './fakes/FakeBillingService';

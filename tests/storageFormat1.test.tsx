@@ -1,9 +1,10 @@
 /** The fixture is what format version 1 stored. It never changes: migrate it instead. */
 import { globSync } from 'node:fs';
 
+import { screen } from '@testing-library/react-native';
+
 import type { Collection, StoredRecord } from '@Services/Storage/Collection';
 import { RecordStores } from '@Stores/RecordStores';
-import { screen } from '@testing-library/react-native';
 
 import storedFiles from './fixtures/storageFormat1.json';
 import { createTestServices } from './support/createTestServices';

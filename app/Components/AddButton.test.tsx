@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { getDayName } from '@Tests/support/calendarActions';
 import { renderApp } from '@Tests/support/renderApp';
 import { findControl, pressControl } from '@Tests/support/userActions';

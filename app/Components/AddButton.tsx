@@ -1,7 +1,8 @@
+import { useState } from 'react';
+
 import { RADIUS } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
 import type { IsoDate } from '@Utils/dates';
-import { useState } from 'react';
 
 import { AddSheet } from './AddSheet';
 import { Icon } from './Icon';

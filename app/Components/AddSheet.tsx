@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
 import { CATEGORY_COLORS, WORKPLACE_COLORS } from '@Constants/ItemColors';
 import { useFormatters } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@Types/icons';
 import type { IsoDate } from '@Utils/dates';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';

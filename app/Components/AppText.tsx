@@ -1,6 +1,7 @@
+import { Text, type TextProps } from 'react-native';
+
 import { type ColorToken, TEXT_STYLES, type TextVariant } from '@Constants/Theme';
 import { useColors } from '@Hooks/useTheme';
-import { Text, type TextProps } from 'react-native';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

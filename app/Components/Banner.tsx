@@ -1,8 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { type ColorToken, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/Theme';
 import { useColors } from '@Hooks/useTheme';
 import type { IconName } from '@Types/icons';
 import { getTintColor } from '@Utils/colors';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';

@@ -1,5 +1,6 @@
-import { ACCENT_COLOR, RADIUS, SPACING } from '@Constants/Theme';
 import { StyleSheet, View } from 'react-native';
+
+import { ACCENT_COLOR, RADIUS, SPACING } from '@Constants/Theme';
 
 import { GridText } from './GridText';
 import { Row } from './Layout';

@@ -1,8 +1,9 @@
+import { ActivityIndicator } from 'react-native';
+
 import { type ColorToken, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/Theme';
 import { createThemedStyles, useColors } from '@Hooks/useTheme';
 import type { IconName } from '@Types/icons';
 import { getTintColor } from '@Utils/colors';
-import { ActivityIndicator } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

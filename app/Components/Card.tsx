@@ -1,7 +1,8 @@
+import { View, type ViewProps } from 'react-native';
+
 import { RADIUS, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { getTintColor } from '@Utils/colors';
-import { View, type ViewProps } from 'react-native';
 
 interface CardProps extends ViewProps {
   /** The item's `#RRGGBB` color. Without it, the card uses the surface color. */

@@ -1,6 +1,7 @@
-import { SPACING } from '@Constants/Theme';
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@Constants/Theme';
 
 /** One line of chips that scrolls out to the screen's edges. */
 export function ChipStrip(props: ComponentProps<typeof ScrollView>): React.ReactNode {

@@ -1,5 +1,6 @@
-import { RADIUS } from '@Constants/Theme';
 import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@Constants/Theme';
 
 export function ColorDot({ color }: { color: string }): React.ReactNode {
   return <View style={[styles.dot, { backgroundColor: color }]} />;

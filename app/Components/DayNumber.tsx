@@ -1,7 +1,8 @@
+import { View } from 'react-native';
+
 import { type ColorToken, RADIUS } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { getDayOfMonth, type IsoDate } from '@Utils/dates';
-import { View } from 'react-native';
 
 import { GridText } from './GridText';
 

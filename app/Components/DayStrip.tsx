@@ -1,8 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '@Constants/Theme';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { usePreferences } from '@Hooks/usePreferences';
 import { getWeekRange, type IsoDate, listDatesInRange } from '@Utils/dates';
-import { StyleSheet, View } from 'react-native';
 
 import { DayNumber } from './DayNumber';
 import { GridText } from './GridText';

@@ -1,9 +1,10 @@
-import { SPACING } from '@Constants/Theme';
-import { useColors } from '@Hooks/useTheme';
-import type { IconName } from '@Types/icons';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+
+import { SPACING } from '@Constants/Theme';
+import { useColors } from '@Hooks/useTheme';
+import type { IconName } from '@Types/icons';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

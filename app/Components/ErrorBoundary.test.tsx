@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { createTestServices } from '@Tests/support/createTestServices';
 import { launchApp, renderApp } from '@Tests/support/renderApp';
 import { pressControl } from '@Tests/support/userActions';

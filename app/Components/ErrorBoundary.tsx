@@ -1,9 +1,10 @@
+import { Component, type PropsWithChildren, useEffect } from 'react';
+import { View } from 'react-native';
+
 import { THEME_COLORS } from '@Constants/Theme';
 import { useServices } from '@Contexts/ServicesContext';
 import { ThemeContext, useSystemThemeName } from '@Contexts/ThemeProvider';
 import { NewerFormatError } from '@Services/Storage/RecordStorage';
-import { Component, type PropsWithChildren, useEffect } from 'react';
-import { View } from 'react-native';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

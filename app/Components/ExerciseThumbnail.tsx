@@ -1,9 +1,10 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
 import { EXERCISE_STILLS } from '@Constants/ExercisePreviewAssets';
 import { PREVIEW_BACKGROUND_COLOR } from '@Constants/ExercisePreviewFormat';
 import { RADIUS } from '@Constants/Theme';
 import type { Exercise } from '@Domain/Workouts/exercise';
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 

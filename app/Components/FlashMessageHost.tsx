@@ -1,11 +1,12 @@
-import { FADE_MILLISECONDS, RADIUS, SPACING } from '@Constants/Theme';
-import type { FlashOptions } from '@Hooks/flashMessages';
-import { createThemedStyles } from '@Hooks/useTheme';
 import { useEffect } from 'react';
 import { Pressable } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FADE_MILLISECONDS, RADIUS, SPACING } from '@Constants/Theme';
+import type { FlashOptions } from '@Hooks/flashMessages';
+import { createThemedStyles } from '@Hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

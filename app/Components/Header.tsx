@@ -1,6 +1,7 @@
-import { SPACING } from '@Constants/Theme';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@Constants/Theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

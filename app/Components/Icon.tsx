@@ -1,5 +1,6 @@
-import type { ColorToken } from '@Constants/Theme';
 import Ionicons from '@expo/vector-icons/Ionicons';
+
+import type { ColorToken } from '@Constants/Theme';
 import { useColors } from '@Hooks/useTheme';
 import type { IconName } from '@Types/icons';
 

@@ -1,6 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { type ColorToken, MIN_TOUCH_SIZE } from '@Constants/Theme';
 import type { IconName } from '@Types/icons';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,6 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import { RADIUS } from '@Constants/Theme';
 import type { IconName } from '@Types/icons';
-import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 

@@ -1,7 +1,8 @@
-import { MIN_TOUCH_SIZE, SPACING } from '@Constants/Theme';
-import type { IconName } from '@Types/icons';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/Theme';
+import type { IconName } from '@Types/icons';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';

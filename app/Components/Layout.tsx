@@ -1,5 +1,6 @@
-import { SPACING } from '@Constants/Theme';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '@Constants/Theme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;

@@ -1,7 +1,8 @@
+import { View } from 'react-native';
+
 import { RADIUS, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
 import type { IconName } from '@Types/icons';
-import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';

@@ -1,6 +1,7 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
 import { SPACING } from '@Constants/Theme';
 import { useColors } from '@Hooks/useTheme';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 export function LoadingState(): React.ReactNode {
   const colors = useColors();

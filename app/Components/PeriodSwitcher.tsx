@@ -1,5 +1,6 @@
-import { MIN_TOUCH_SIZE, SPACING } from '@Constants/Theme';
 import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/Theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -1,7 +1,8 @@
-import { ACCENT_COLOR, RADIUS } from '@Constants/Theme';
-import { createThemedStyles } from '@Hooks/useTheme';
 import { clamp } from 'es-toolkit';
 import { View } from 'react-native';
+
+import { ACCENT_COLOR, RADIUS } from '@Constants/Theme';
+import { createThemedStyles } from '@Hooks/useTheme';
 
 interface ProgressBarProps {
   /** From 0 to 1; larger values fill the bar. */

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { createTestServices } from '@Tests/support/createTestServices';
 import { changeAppState, renderApp } from '@Tests/support/renderApp';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useSyncScheduler } from '@Contexts/SyncProvider';
 import { useReturnToSignIn } from '@Hooks/useReturnToSignIn';
-import { useNavigation } from '@react-navigation/native';
 import type { ConnectionState } from '@Services/Api/ConnectionMonitor';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { Banner } from './Banner';
 

@@ -1,5 +1,3 @@
-import { SPACING } from '@Constants/Theme';
-import { createThemedStyles } from '@Hooks/useTheme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, use, useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +7,9 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@Constants/Theme';
+import { createThemedStyles } from '@Hooks/useTheme';
 
 import { Header } from './Header';
 

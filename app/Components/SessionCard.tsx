@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import {
   countDoneSets,
@@ -7,11 +10,9 @@ import {
   type SessionStatus,
 } from '@Domain/Workouts/session';
 import { useFormatters } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@Types/icons';
 import { getDatePart, getTimePart } from '@Utils/clockTimes';
 import { formatCount, formatDuration, joinDetails } from '@Utils/text';
-import type { PropsWithChildren } from 'react';
 
 import { Button } from './Button';
 import { ItemCard } from './ItemCard';

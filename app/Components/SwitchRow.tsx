@@ -1,5 +1,6 @@
-import { useColors } from '@Hooks/useTheme';
 import { Switch } from 'react-native';
+
+import { useColors } from '@Hooks/useTheme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 

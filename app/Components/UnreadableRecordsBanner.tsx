@@ -1,7 +1,8 @@
-import { useStores } from '@Contexts/StoresProvider';
-import { formatCount } from '@Utils/text';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+
+import { useStores } from '@Contexts/StoresProvider';
+import { formatCount } from '@Utils/text';
 
 import { Banner } from './Banner';
 

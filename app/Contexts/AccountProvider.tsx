@@ -1,9 +1,10 @@
-import type { BillingService } from '@Services/Billing/BillingService';
-import { AccountSession } from '@Stores/AccountSession';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+
+import type { BillingService } from '@Services/Billing/BillingService';
+import { AccountSession } from '@Stores/AccountSession';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';

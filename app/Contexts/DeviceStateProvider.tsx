@@ -1,11 +1,12 @@
-import type { AppServices } from '@Services/AppServices';
-import type { DeviceLocale } from '@Services/Locale/LocaleService';
-import { type LocalDateTime, MILLISECONDS_PER_MINUTE, toLocalDateTime } from '@Utils/clockTimes';
-import { createFormatters, type Formatters } from '@Utils/formatters';
 import { isEqual } from 'es-toolkit';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+
+import type { AppServices } from '@Services/AppServices';
+import type { DeviceLocale } from '@Services/Locale/LocaleService';
+import { type LocalDateTime, MILLISECONDS_PER_MINUTE, toLocalDateTime } from '@Utils/clockTimes';
+import { createFormatters, type Formatters } from '@Utils/formatters';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';

@@ -1,5 +1,6 @@
-import { RecordStores } from '@Stores/RecordStores';
 import { type PropsWithChildren, useState } from 'react';
+
+import { RecordStores } from '@Stores/RecordStores';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';

@@ -1,7 +1,8 @@
-import { SyncEngine } from '@Services/Sync/SyncEngine';
-import { SyncScheduler } from '@Services/Sync/SyncScheduler';
 import { createContext, type PropsWithChildren, use, useMemo } from 'react';
 import { useStore } from 'zustand';
+
+import { SyncEngine } from '@Services/Sync/SyncEngine';
+import { SyncScheduler } from '@Services/Sync/SyncScheduler';
 
 import { useAccountSession } from './AccountProvider';
 import { useServices } from './ServicesContext';

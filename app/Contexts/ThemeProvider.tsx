@@ -1,11 +1,12 @@
-import { THEME_COLORS, type ThemeName } from '@Constants/Theme';
-import { PREFERENCES_ID } from '@Domain/Preferences/preferences';
-import { preferencesCollection } from '@Services/Storage/collections/preferenceCollections';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, type PropsWithChildren, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
+
+import { THEME_COLORS, type ThemeName } from '@Constants/Theme';
+import { PREFERENCES_ID } from '@Domain/Preferences/preferences';
+import { preferencesCollection } from '@Services/Storage/collections/preferenceCollections';
 
 import { useServices } from './ServicesContext';
 import { useStores } from './StoresProvider';

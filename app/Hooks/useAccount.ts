@@ -1,11 +1,12 @@
+import { useStore } from 'zustand';
+
 import { useAccountSession } from '@Contexts/AccountProvider';
 import type { Client } from '@Generated/client';
 import { updateConsent } from '@Generated/sdk.gen';
 import type { Consent } from '@Generated/types.gen';
 import type { SessionState } from '@Stores/AccountSession';
-import { useStore } from 'zustand';
 
-export type ConsentChoices = Partial<Record<keyof Consent, boolean>>;
+type ConsentChoices = Partial<Record<keyof Consent, boolean>>;
 
 export interface AccountState extends Pick<SessionState, 'status' | 'account'> {
   /** Rejects unless the server stored `choices`. `aiSharing` is for `account.aiProviderName`. */

@@ -1,9 +1,10 @@
+import { useCallback } from 'react';
+
 import { type Adaptation, adaptSession } from '@Domain/Workouts/Planning/adaptSession';
 import type { Session } from '@Domain/Workouts/session';
 import type { WorkoutPlan } from '@Domain/Workouts/workoutPlan';
 import { workoutPlanCollection } from '@Services/Storage/collections/planCollections';
 import { getDatePart } from '@Utils/clockTimes';
-import { useCallback } from 'react';
 
 import { useExercises } from './useExercises';
 import { useReadTimeline } from './useReadTimeline';

@@ -1,5 +1,6 @@
-import { describeApiError, type ErrorMessages } from '@Services/Api/apiErrors';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { describeApiError, type ErrorMessages } from '@Services/Api/apiErrors';
 
 import { showErrorMessage } from './flashMessages';
 

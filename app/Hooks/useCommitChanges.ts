@@ -1,8 +1,9 @@
+import { useCallback } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresProvider';
 import type { RecordChange } from '@Stores/recordChanges';
 import type { RecordStores } from '@Stores/RecordStores';
-import { useCallback } from 'react';
 
 import { showErrorMessage, showSuccessMessage } from './flashMessages';
 

@@ -1,9 +1,10 @@
+import { useStore } from 'zustand';
+
 import { useDeviceStateStore } from '@Contexts/DeviceStateProvider';
 import type { DeviceLocale } from '@Services/Locale/LocaleService';
 import { getDatePart, type LocalDateTime } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import type { Formatters } from '@Utils/formatters';
-import { useStore } from 'zustand';
 
 /** Re-renders every minute. Prefer `useToday` where the date is enough. */
 export function useNow(): LocalDateTime {

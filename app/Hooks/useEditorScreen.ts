@@ -1,7 +1,8 @@
-import { useServices } from '@Contexts/ServicesContext';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { RecordChange } from '@Stores/recordChanges';
 import { useRef } from 'react';
+
+import { useServices } from '@Contexts/ServicesContext';
+import type { RecordChange } from '@Stores/recordChanges';
 
 import { useCommitChanges } from './useCommitChanges';
 

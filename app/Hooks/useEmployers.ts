@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
+
 import { type Employer, listEmployers } from '@Domain/Pay/employers';
 import { createDefaultPaySettings } from '@Domain/Pay/paySettings';
 import { paySettingsCollection } from '@Services/Storage/collections/scheduleCollections';
-import { useMemo } from 'react';
 
 import { useLocale, useToday } from './useDeviceState';
 import { useRecords } from './useRecords';

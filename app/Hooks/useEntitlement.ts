@@ -1,8 +1,9 @@
+import { useStore } from 'zustand';
+
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useDeviceStateStore } from '@Contexts/DeviceStateProvider';
 import { getTier } from '@Domain/Account/entitlement';
 import type { Entitlement } from '@Generated/types.gen';
-import { useStore } from 'zustand';
 
 const GUEST_ENTITLEMENT: Entitlement = {
   tier: 'free',

@@ -1,9 +1,10 @@
+import { useMemo } from 'react';
+
 import {
   createExerciseLibrary,
   type ExerciseLibrary,
 } from '@Domain/Workouts/Exercises/exerciseLibrary';
 import { customExerciseCollection } from '@Services/Storage/collections/exerciseCollections';
-import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
 

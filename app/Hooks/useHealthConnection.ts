@@ -1,6 +1,7 @@
+import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
 import { HEALTH_QUERY_KEY } from '@Constants/QueryKeys';
 import { useServices } from '@Contexts/ServicesContext';
-import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from './useAccount';
 import { useApiAction } from './useApiAction';

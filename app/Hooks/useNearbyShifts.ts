@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
+
 import type { Shift } from '@Domain/Schedule/shift';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { type DateRange, padRange } from '@Utils/dates';
-import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
 

@@ -1,3 +1,5 @@
+import { useCallback, useMemo } from 'react';
+
 import { useStores } from '@Contexts/StoresProvider';
 import {
   DEFAULT_PREFERENCES,
@@ -6,7 +8,6 @@ import {
 } from '@Domain/Preferences/preferences';
 import { preferencesCollection } from '@Services/Storage/collections/preferenceCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { useCallback, useMemo } from 'react';
 
 import { useCommitChanges } from './useCommitChanges';
 import { useLocale } from './useDeviceState';

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import {
   buildTimeline,
   SHIFT_LOOKBACK_DAYS,
@@ -10,7 +12,6 @@ import {
 } from '@Services/Storage/collections/scheduleCollections';
 import { getDatePart } from '@Utils/clockTimes';
 import { type IsoDate, padRange } from '@Utils/dates';
-import { useCallback } from 'react';
 
 import { useNow } from './useDeviceState';
 import { useRecords } from './useRecords';

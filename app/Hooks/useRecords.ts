@@ -1,7 +1,8 @@
+import { useStore } from 'zustand';
+
 import { useStores } from '@Contexts/StoresProvider';
 import type { Collection, StoredRecord } from '@Services/Storage/Collection';
 import type { RecordReader } from '@Services/Storage/RecordReader';
-import { useStore } from 'zustand';
 
 /** Returns a reader whose identity changes after each write and when the account changes. */
 export function useRecords<Item extends StoredRecord>(

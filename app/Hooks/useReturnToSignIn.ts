@@ -1,6 +1,7 @@
-import { useAccountSession } from '@Contexts/AccountProvider';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+
+import { useAccountSession } from '@Contexts/AccountProvider';
 
 /** Opens sign-in if the session expires while this screen is focused. The screen stays mounted. */
 export function useReturnToSignIn(): void {

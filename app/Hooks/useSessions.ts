@@ -1,9 +1,10 @@
+import { useMemo } from 'react';
+
 import {
   sessionLogCollection,
   sessionScheduleCollection,
 } from '@Services/Storage/collections/sessionCollections';
 import { createSessionReader, type SessionReader } from '@Stores/sessionRecords';
-import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
 

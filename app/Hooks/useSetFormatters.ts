@@ -1,9 +1,10 @@
+import { uniq } from 'es-toolkit';
+
 import type { Exercise } from '@Domain/Workouts/exercise';
 import type { SessionSet } from '@Domain/Workouts/session';
 import type { Metric } from '@Domain/Workouts/Sessions/metrics';
 import { formatWeight, fromKilograms } from '@Domain/Workouts/weights';
 import { formatCount } from '@Utils/text';
-import { uniq } from 'es-toolkit';
 
 import { useFormatters } from './useDeviceState';
 import { usePreferences } from './usePreferences';

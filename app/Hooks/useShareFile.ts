@@ -1,6 +1,7 @@
+import { useState } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import type { ExportService } from '@Services/Export/ExportService';
-import { useState } from 'react';
 
 import { showErrorMessage } from './flashMessages';
 

@@ -1,9 +1,10 @@
+import { useMemo } from 'react';
+
 import type { ShiftTemplate } from '@Domain/Schedule/shift';
 import { listShiftPresets } from '@Domain/Schedule/shiftQueries';
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { addDays, type IsoDate } from '@Utils/dates';
-import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
 import { useWorkplaces } from './useWorkplaces';

@@ -1,8 +1,9 @@
+import { createStore, useStore } from 'zustand';
+
 import { useSyncScheduler } from '@Contexts/SyncProvider';
 import type { SyncStatus } from '@Services/Sync/SyncEngine';
 import { getDatePart, getTimePart, toLocalDateTime } from '@Utils/clockTimes';
 import { formatCount } from '@Utils/text';
-import { createStore, useStore } from 'zustand';
 
 import { useAccount } from './useAccount';
 import { useFormatters, useToday } from './useDeviceState';

@@ -1,8 +1,9 @@
-import { THEME_COLORS, type ThemeColors, type ThemeName } from '@Constants/Theme';
-import { ThemeContext } from '@Contexts/ThemeProvider';
 import { mapValues } from 'es-toolkit';
 import { use } from 'react';
 import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+
+import { THEME_COLORS, type ThemeColors, type ThemeName } from '@Constants/Theme';
+import { ThemeContext } from '@Contexts/ThemeProvider';
 
 export function useThemeName(): ThemeName {
   return use(ThemeContext);

@@ -1,5 +1,6 @@
-import type { TrainingHistory } from '@Domain/Workouts/Planning/suggestLoad';
 import { useMemo } from 'react';
+
+import type { TrainingHistory } from '@Domain/Workouts/Planning/suggestLoad';
 
 import { useToday } from './useDeviceState';
 import { useEntitlement } from './useEntitlement';

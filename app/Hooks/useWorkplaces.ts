@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
+
 import type { Workplace } from '@Domain/Schedule/workplace';
 import { workplaceCollection } from '@Services/Storage/collections/scheduleCollections';
-import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
 

@@ -1,10 +1,11 @@
-import { useServices } from '@Contexts/ServicesContext';
 import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useServices } from '@Contexts/ServicesContext';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useColors } from '@Hooks/useTheme';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
-import { useMemo } from 'react';
 
 import { accountScreens } from './accountScreens';
 import { assistantScreens } from './assistantScreens';

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
 import { CalendarScreen } from '@Screens/Calendar/CalendarScreen';
 import { FoodScreen } from '@Screens/Food/FoodScreen';
 import { HoursScreen } from '@Screens/Hours/HoursScreen';

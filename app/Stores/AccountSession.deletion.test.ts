@@ -1,7 +1,8 @@
+import { noop } from 'es-toolkit';
+
 import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
 import { buildBoard } from '@Tests/support/challengeFactories';
 import { createSyncedPhone, listServerTitles } from '@Tests/support/syncFactories';
-import { noop } from 'es-toolkit';
 
 import { buildSaves } from './recordChanges';
 

@@ -1,9 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { startTrial } from '@Generated/sdk.gen';
 import {
   eventCollection,
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
-import { waitFor } from '@testing-library/react-native';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { listStoredRecords } from '@Tests/support/renderApp';
 import { createSignedInSession } from '@Tests/support/renderSignedInApp';

@@ -1,3 +1,6 @@
+import { Mutex, noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Client } from '@Generated/client';
 import { deleteAccount, getAccount, verifyCode } from '@Generated/sdk.gen';
 import type { Account, VerifyRequest } from '@Generated/types.gen';
@@ -15,14 +18,12 @@ import {
   cachedBoardCollection,
   cachedSummariesCollection,
 } from '@Services/Storage/collections/challengeCollections';
-import { Mutex, noop } from 'es-toolkit';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildDeletes, buildSaves } from './recordChanges';
 import { GUEST_OWNER_ID, type RecordStores } from './RecordStores';
 
 /** While `expired` (sign in again) or `deleted`, the account's records stay open. */
-export type SessionStatus = 'signedOut' | CachedAccount['status'];
+type SessionStatus = 'signedOut' | CachedAccount['status'];
 
 export type LocalDataChoice = 'keep' | 'erase';
 

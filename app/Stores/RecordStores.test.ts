@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import {
   eventCollection,
   shiftCollection,
@@ -6,7 +8,6 @@ import { NewerFormatError } from '@Services/Storage/RecordStorage';
 import { FakeClock } from '@Tests/support/FakeClock';
 import { MemoryStorageService } from '@Tests/support/MemoryStorageService';
 import { buildEvent, buildShift } from '@Tests/support/scheduleFactories';
-import { range } from 'es-toolkit';
 
 import { buildDeletes, buildSaves } from './recordChanges';
 import { RecordStores } from './RecordStores';

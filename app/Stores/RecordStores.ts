@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { ClockService } from '@Services/Clock/ClockService';
 import type { Collection, StoredRecord } from '@Services/Storage/Collection';
 import { cachedAccountCollection } from '@Services/Storage/collections/accountCollections';
@@ -16,7 +18,6 @@ import { createRecordReader, type RecordReader } from '@Services/Storage/RecordR
 import { RecordStorage } from '@Services/Storage/RecordStorage';
 import type { RecordTable } from '@Services/Storage/RecordTable';
 import type { KeyValueStorage, StorageService } from '@Services/Storage/StorageService';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildSaves, type RecordChange } from './recordChanges';
 

@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
+
 import { createTestServices } from '@Tests/support/createTestServices';
 import { buildSession, readStoredSessions } from '@Tests/support/sessionFactories';
 import { addDays } from '@Utils/dates';
-import { range } from 'es-toolkit';
 
 import type { RecordChange } from './recordChanges';
 import { RecordStores } from './RecordStores';

@@ -1,3 +1,5 @@
+import { isEqual, sortBy, uniqBy, without } from 'es-toolkit';
+
 import {
   joinSession,
   type Session,
@@ -15,7 +17,6 @@ import {
 import type { RecordReader } from '@Services/Storage/RecordReader';
 import { getDatePart } from '@Utils/clockTimes';
 import { type DateRange, isDateInRange, type IsoDate } from '@Utils/dates';
-import { isEqual, sortBy, uniqBy, without } from 'es-toolkit';
 
 import { buildDeletes, buildSaves, type RecordChange } from './recordChanges';
 

@@ -22,7 +22,7 @@ const DATE_STYLES = {
 
 const RATE_FRACTION_DIGITS = 4;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
   formatDate(date: IsoDate, style: DateStyle): string;

@@ -1,6 +1,7 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
 import type { CameraService, ViewfinderProps } from '@Services/Camera/CameraService';
 import { resizePhoto } from '@Services/Camera/resizePhoto';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 const SAMPLE_PHOTO_URI = `data:image/svg+xml,${encodeURIComponent(
   `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800" font-family="monospace" font-size="36">

@@ -1,11 +1,12 @@
+import { noop } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+
 import type { ApiConfig } from '@Services/Api/ApiConfig';
 import type { AppServices } from '@Services/AppServices';
 import { expoLocaleService } from '@Services/Locale/expoLocaleService';
 import { createNetInfoNetworkService } from '@Services/Network/netInfoNetworkService';
 import { webSocketService } from '@Services/Sockets/webSocketService';
 import { expoSoundService } from '@Services/Sound/expoSoundService';
-import { noop } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 
 import { FakeHealthService } from '../fakes/FakeHealthService';
 import { browserCameraService } from './browserCameraService';

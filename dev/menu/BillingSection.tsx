@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Chip } from '@Components/Chip';
 import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
 import { Field } from '@Components/Fields/Field';
@@ -6,7 +8,6 @@ import { Section } from '@Components/Section';
 import { useApiAction } from '@Hooks/useApiAction';
 import { useTierSummary } from '@Hooks/useTierSummary';
 import { joinDetails } from '@Utils/text';
-import { useState } from 'react';
 
 import type { FakeBillingService, ScriptedTier } from '../fakes/FakeBillingService';
 

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { Modal, Pressable, ScrollView } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
@@ -7,8 +10,6 @@ import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useLocale, useToday } from '@Hooks/useDeviceState';
 import { useEntitlement } from '@Hooks/useEntitlement';
 import { createThemedStyles } from '@Hooks/useTheme';
-import { useState } from 'react';
-import { Modal, Pressable, ScrollView } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
 import { FakeBillingService } from '../fakes/FakeBillingService';

@@ -1,9 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { Chip } from '@Components/Chip';
 import { Row } from '@Components/Layout';
 import { Section } from '@Components/Section';
 import { HEALTH_QUERY_KEY } from '@Constants/QueryKeys';
 import { HEALTH_METRICS, type HealthMetric } from '@Domain/Challenges/metrics';
-import { useQueryClient } from '@tanstack/react-query';
 
 import type { FakeHealthService } from '../fakes/FakeHealthService';
 

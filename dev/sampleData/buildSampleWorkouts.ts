@@ -1,9 +1,10 @@
+import { range } from 'es-toolkit';
+
 import type { Session, SessionExercise } from '@Domain/Workouts/session';
 import { toKilograms } from '@Domain/Workouts/weights';
 import type { RecordChange } from '@Stores/recordChanges';
 import { buildSessionSaves } from '@Stores/sessionRecords';
 import { addDays, countDaysBetween, listDatesInRange } from '@Utils/dates';
-import { range } from 'es-toolkit';
 
 import { getSampleShiftTemplate } from './buildSampleSchedule';
 import type { SampleOptions } from './sampleOptions';

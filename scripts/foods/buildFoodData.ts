@@ -1,9 +1,10 @@
+import { differenceBy } from 'es-toolkit';
+
 import { type BundledFood, foodItemSchema } from '@Domain/Food/foodItem';
 import type { FoodRow } from '@Domain/Food/Search/foodTable';
 import { buildWordIndex } from '@Domain/Food/Search/wordIndex';
 import { splitWords } from '@Domain/Food/Search/words';
 import type { Synonym } from '@Domain/Food/Search/wordWeights';
-import { differenceBy } from 'es-toolkit';
 
 import { buildDishes, buildStaples } from './commonFoods';
 import { synonymRows } from './curatedTables';

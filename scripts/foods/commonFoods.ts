@@ -1,5 +1,6 @@
-import type { BundledFood, Nutrients } from '@Domain/Food/foodItem';
 import { round, sumBy, uniqBy } from 'es-toolkit';
+
+import type { BundledFood, Nutrients } from '@Domain/Food/foodItem';
 
 import { dishRows, stapleRows } from './curatedTables';
 

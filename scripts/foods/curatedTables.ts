@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import type { Serving } from '@Domain/Food/foodItem';
 import Papa from 'papaparse';
 import { z } from 'zod';
+
+import type { Serving } from '@Domain/Food/foodItem';
 
 const listSchema = z.string().transform((text) => text.split('|').filter(Boolean));
 

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
 
-import { type BundledFood, MAX_GRAMS, type Serving } from '@Domain/Food/foodItem';
 import { chunk, mapValues, uniqBy } from 'es-toolkit';
 import Papa from 'papaparse';
+
+import { type BundledFood, MAX_GRAMS, type Serving } from '@Domain/Food/foodItem';
 
 export type UsdaFood = BundledFood & { groupCode: string };
 

@@ -1,6 +1,7 @@
 /** Renders the app icons from assets/Images/logo.svg. */
-import { ACCENT_COLOR } from '@Constants/Theme';
 import sharp, { type Sharp } from 'sharp';
+
+import { ACCENT_COLOR } from '@Constants/Theme';
 
 const IMAGE_DIRECTORY = 'assets/Images';
 

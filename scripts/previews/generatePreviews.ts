@@ -2,10 +2,11 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
-import { PREVIEW_ASPECT_RATIO } from '@Constants/ExercisePreviewFormat';
-import { BUNDLED_EXERCISES } from '@Domain/Workouts/Exercises/bundledExercises';
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
+
+import { PREVIEW_ASPECT_RATIO } from '@Constants/ExercisePreviewFormat';
+import { BUNDLED_EXERCISES } from '@Domain/Workouts/Exercises/bundledExercises';
 
 import { FRAMES_PER_SECOND, solveFrames, solveStill } from './animation';
 import { ANIMATIONS } from './animations/allAnimations';

@@ -1,6 +1,7 @@
+import { sortBy } from 'es-toolkit';
+
 import { PREVIEW_BACKGROUND_COLOR } from '@Constants/ExercisePreviewFormat';
 import type { Muscle } from '@Domain/Workouts/exercise';
-import { sortBy } from 'es-toolkit';
 
 import type { Animation } from './animation';
 import { projectPoint, type View, VIEWS } from './camera';

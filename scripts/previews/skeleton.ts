@@ -32,7 +32,7 @@ export interface Skeleton {
  * Two-bone inverse kinematics: returns the joint between `root` and `end`, bent toward `pole`.
  * If `end` is out of reach the limb is straight and stretches, so `end` never slides.
  */
-export function solveJoint(root: Vector, end: Vector, boneLength: number, pole: Vector): Vector {
+function solveJoint(root: Vector, end: Vector, boneLength: number, pole: Vector): Vector {
   const axis = getDirection(root, end);
   const bendDirection = getDirection(scaleVector(axis, getDotProduct(pole, axis)), pole);
   const bendDistance = Math.sqrt(Math.max(0, boneLength ** 2 - (getDistance(root, end) / 2) ** 2));

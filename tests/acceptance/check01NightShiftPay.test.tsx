@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { getDayName } from '@Tests/support/calendarActions';
 import { launchApp } from '@Tests/support/renderApp';
 import { fillField, openTab, pickValue, pressControl } from '@Tests/support/userActions';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { selectDates } from '@Tests/support/calendarActions';
 import { renderApp } from '@Tests/support/renderApp';
 import { buildScheduleRecords } from '@Tests/support/scheduleFactories';

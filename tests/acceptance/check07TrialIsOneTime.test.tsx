@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { openMoreRow } from '@Tests/support/accountActions';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';
 import { pressControl } from '@Tests/support/userActions';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { openAssistant, sendMessage } from '@Tests/support/assistantActions';
 import { pressControl } from '@Tests/support/userActions';
 

@@ -1,5 +1,6 @@
-import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+
+import { buildSessionSaves } from '@Stores/sessionRecords';
 import { addShift, openConflictReview } from '@Tests/support/planActions';
 import { renderApp } from '@Tests/support/renderApp';
 import { buildScheduleRecords } from '@Tests/support/scheduleFactories';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { createTestServices } from '@Tests/support/createTestServices';
 import { buildProfileRecords } from '@Tests/support/planFactories';
 import { restartApp } from '@Tests/support/renderApp';

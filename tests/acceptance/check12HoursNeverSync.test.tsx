@@ -1,8 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import { without } from 'es-toolkit';
+
 import { buildSampleData } from '@Dev/sampleData/buildSampleData';
 import { paySettingsSchema } from '@Domain/Pay/paySettings';
 import { shiftSchema } from '@Domain/Schedule/shift';
 import { workplaceSchema } from '@Domain/Schedule/workplace';
-import { screen } from '@testing-library/react-native';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';
 import {
   buildEvent,
@@ -11,7 +13,6 @@ import {
   buildWorkplace,
 } from '@Tests/support/scheduleFactories';
 import { openTab } from '@Tests/support/userActions';
-import { without } from 'es-toolkit';
 
 const MARKERS = { name: 'MARKER-WORKPLACE', note: 'MARKER-NOTE', rate: '731.9173' };
 

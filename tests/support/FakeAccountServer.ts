@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { omit } from 'es-toolkit';
+
 import { getTier } from '@Domain/Account/entitlement';
 import type { Account, TokenPair } from '@Generated/types.gen';
 import type { ClockService } from '@Services/Clock/ClockService';
-import { omit } from 'es-toolkit';
 
 import { buildAccount, buildEntitlement, TEST_EMAIL } from './accountFactories';
 import { type FakeApi, FakeApiError, type FakeRequest } from './FakeApi';

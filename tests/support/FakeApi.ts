@@ -1,5 +1,6 @@
-import type { ApiConfig } from '@Services/Api/ApiConfig';
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
+import type { ApiConfig } from '@Services/Api/ApiConfig';
 
 export interface FakeRequest {
   /** The method and path: `GET /me`. */

@@ -1,5 +1,6 @@
-import type { CameraService, ViewfinderProps } from '@Services/Camera/CameraService';
 import { useEffect } from 'react';
+
+import type { CameraService, ViewfinderProps } from '@Services/Camera/CameraService';
 
 function FakeViewfinder({ onReady, camera }: ViewfinderProps & { camera: FakeCameraService }) {
   useEffect(() => onReady({ takePhoto: camera.choosePhoto }), [camera, onReady]);

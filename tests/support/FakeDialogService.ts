@@ -1,5 +1,6 @@
-import type { DialogRequest, DialogService } from '@Services/Dialogs/DialogService';
 import { act, waitFor } from '@testing-library/react-native';
+
+import type { DialogRequest, DialogService } from '@Services/Dialogs/DialogService';
 
 export class FakeDialogService implements DialogService {
   openDialog: (DialogRequest<string> & { resolve(value: unknown): void }) | undefined;

@@ -1,5 +1,6 @@
-import type { NetworkService } from '@Services/Network/NetworkService';
 import { act } from '@testing-library/react-native';
+
+import type { NetworkService } from '@Services/Network/NetworkService';
 
 export class FakeNetworkService implements NetworkService {
   isOnline = true;

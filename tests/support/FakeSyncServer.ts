@@ -1,6 +1,7 @@
+import { compact, memoize, partition, pick } from 'es-toolkit';
+
 import type { Account, PullResponse, PushResponse, StoredChange } from '@Generated/types.gen';
 import { formatRecordKey } from '@Services/Storage/ChangeQueue';
-import { compact, memoize, partition, pick } from 'es-toolkit';
 
 import { type FakeApi, FakeApiError, type FakeRequest } from './FakeApi';
 

@@ -1,5 +1,6 @@
-import type { Board } from '@Generated/types.gen';
 import { waitFor } from '@testing-library/react-native';
+
+import type { Board } from '@Generated/types.gen';
 
 import { openMoreRow } from './accountActions';
 import { buildBoard, VIEWER_ID } from './challengeFactories';

@@ -4,7 +4,7 @@ import type { Board, BoardEntry, ChallengeDetails } from '@Generated/types.gen';
 
 export const VIEWER_ID = '11111111-1111-4111-8111-111111111111';
 export const OTHER_MEMBER_ID = '22222222-2222-4222-8222-222222222222';
-export const CHALLENGE_ID = '33333333-3333-4333-8333-333333333333';
+const CHALLENGE_ID = '33333333-3333-4333-8333-333333333333';
 export const CHALLENGE_PATH = `/challenges/${CHALLENGE_ID}`;
 export const OWNED_BY_VIEWER = { ownerId: VIEWER_ID, inviteCode: 'WARD3ACE' };
 

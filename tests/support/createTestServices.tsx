@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { TextInput } from 'react-native';
+
 import { FakeHealthService } from '@Dev/fakes/FakeHealthService';
 import { FakePushService } from '@Dev/fakes/FakePushService';
 import type { Client } from '@Generated/client';
@@ -8,7 +10,6 @@ import { ServerBillingService } from '@Services/Billing/ServerBillingService';
 import type { PdfDocument, TextFile } from '@Services/Export/ExportService';
 import type { DeviceLocale } from '@Services/Locale/LocaleService';
 import type { PickerProps } from '@Services/Pickers/PickerService';
-import { TextInput } from 'react-native';
 
 import { FakeAccountServer } from './FakeAccountServer';
 import { FakeApi } from './FakeApi';

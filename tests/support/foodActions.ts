@@ -1,5 +1,6 @@
-import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { sortBy } from 'es-toolkit';
+
+import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 
 import type { TestServices } from './createTestServices';
 import { buildFoodRecords } from './foodFactories';

@@ -1,10 +1,11 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
 import { DEFAULT_PREFERENCES, type Preferences } from '@Domain/Preferences/preferences';
 import type { Collection, StoredRecord } from '@Services/Storage/Collection';
 import { preferencesCollection } from '@Services/Storage/collections/preferenceCollections';
 import { buildSaves, type RecordChange } from '@Stores/recordChanges';
 import { RecordStores } from '@Stores/RecordStores';
-import { act, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '../../App';
 import { createTestServices, type TestServices } from './createTestServices';

@@ -1,7 +1,8 @@
+import * as fc from 'fast-check';
+
 import { shiftKindSchema } from '@Domain/Schedule/shift';
 import { fromClockMinutes, getTimePart } from '@Utils/clockTimes';
 import { addDays } from '@Utils/dates';
-import * as fc from 'fast-check';
 
 import { buildShift } from './scheduleFactories';
 

@@ -1,3 +1,6 @@
+import axios from 'axios';
+import { noop } from 'es-toolkit';
+
 import { updateConsent } from '@Generated/sdk.gen';
 import type { ApiConfig } from '@Services/Api/ApiConfig';
 import { getErrorCode } from '@Services/Api/apiErrors';
@@ -6,8 +9,6 @@ import { AccountSession } from '@Stores/AccountSession';
 import { RecordStores } from '@Stores/RecordStores';
 import { MemorySecureStorageService } from '@Tests/support/MemorySecureStorageService';
 import { MemoryStorageService } from '@Tests/support/MemoryStorageService';
-import axios from 'axios';
-import { noop } from 'es-toolkit';
 
 const EXPECTED_ERROR_CODES = ['network_error', 'sync_consent_required'];
 

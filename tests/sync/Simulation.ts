@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 
+import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { delay, noop, range } from 'es-toolkit';
+
 import { eraseSyncedRecords, pullChanges } from '@Generated/sdk.gen';
 import type { PushRequest } from '@Generated/types.gen';
 import { formatRecordKey } from '@Services/Storage/ChangeQueue';
 import type { RecordChange } from '@Stores/recordChanges';
 import { MILLISECONDS_PER_DAY } from '@Tests/support/accountFactories';
 import { MILLISECONDS_PER_MINUTE } from '@Utils/clockTimes';
-import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
-import { delay, noop, range } from 'es-toolkit';
 
 import { assertConvergence, mapLiveRecords } from './convergence';
 import { buildRandomSave, buildRandomSaves } from './randomChanges';

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
-import type { StoredRecord } from '@Services/Storage/Collection';
 import { isEqual } from 'es-toolkit';
+
+import type { StoredRecord } from '@Services/Storage/Collection';
 
 /** Every write of every phone in its true order, which is what the outcome is checked against. */
 export class WriteHistory {

@@ -1,6 +1,7 @@
-import { useFormatters } from '@Hooks/useDeviceState';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useFormatters } from '@Hooks/useDeviceState';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

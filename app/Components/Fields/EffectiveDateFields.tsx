@@ -1,5 +1,6 @@
-import type { EffectiveDateValues } from '@Domain/Pay/payFields';
 import { type Control, type FieldPath, useWatch } from 'react-hook-form';
+
+import type { EffectiveDateValues } from '@Domain/Pay/payFields';
 
 import { buildChoices } from './ChoiceField';
 import { FormChoiceField, FormDateTimeField } from './FormFields';

@@ -1,11 +1,12 @@
+import { useState } from 'react';
+import { Modal, View } from 'react-native';
+
 import { RADIUS, SPACING } from '@Constants/Theme';
 import { useServices } from '@Contexts/ServicesContext';
 import { useLocale } from '@Hooks/useDeviceState';
 import { usePreferences } from '@Hooks/usePreferences';
 import { createThemedStyles, useThemeName } from '@Hooks/useTheme';
 import type { PickerProps } from '@Services/Pickers/PickerService';
-import { useState } from 'react';
-import { Modal, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';

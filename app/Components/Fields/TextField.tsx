@@ -1,7 +1,8 @@
-import { useColors } from '@Hooks/useTheme';
-import type { IconName } from '@Types/icons';
 import { type ComponentRef, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useColors } from '@Hooks/useTheme';
+import type { IconName } from '@Types/icons';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

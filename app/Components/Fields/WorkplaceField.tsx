@@ -1,7 +1,8 @@
-import { useServices } from '@Contexts/ServicesContext';
-import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '@Contexts/ServicesContext';
+import { useWorkplaces } from '@Hooks/useWorkplaces';
 
 import { Chip } from '../Chip';
 import { Row } from '../Layout';

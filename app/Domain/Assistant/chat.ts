@@ -1,5 +1,6 @@
-import { zAnswer, zRequestKind } from '@Generated/zod.gen';
 import { z } from 'zod';
+
+import { zAnswer, zRequestKind } from '@Generated/zod.gen';
 
 import { idSchema } from '../fieldSchemas';
 

@@ -1,5 +1,6 @@
-import type { Credits } from '@Generated/types.gen';
 import moment from 'moment';
+
+import type { Credits } from '@Generated/types.gen';
 
 /** Applies the monthly reset to cached credits, so that it happens offline too. */
 export function getCurrentCredits(credits: Credits, serverTime: number): Credits {

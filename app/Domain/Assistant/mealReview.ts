@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { FoodEstimate } from '@Generated/types.gen';
 import { createNumberField, toNumberInput } from '@Utils/numberInput';
-import { z } from 'zod';
 
 import { nameField, nutrientFields, toNutrientValues } from '../Food/foodFields';
 import { logTargetSchema } from '../Food/foodLog';

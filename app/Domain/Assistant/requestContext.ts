@@ -1,7 +1,8 @@
+import { pick } from 'es-toolkit';
+
 import type { AssistantRequest, RequestKind } from '@Generated/types.gen';
 import { getDatePart } from '@Utils/clockTimes';
 import { addDays, type DateRange, type IsoDate } from '@Utils/dates';
-import { pick } from 'es-toolkit';
 
 import type { WeightUnit } from '../Preferences/preferences';
 import { type Exercise, hasRequiredEquipment, hasRequiredExperience } from '../Workouts/exercise';

@@ -1,6 +1,7 @@
+import { compact, uniq } from 'es-toolkit';
+
 import type { RosterChange, RosterEntry } from '@Generated/types.gen';
 import type { TimeSpan } from '@Utils/intervals';
-import { compact, uniq } from 'es-toolkit';
 
 import {
   buildScheduledDraft,

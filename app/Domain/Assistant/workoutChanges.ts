@@ -1,4 +1,6 @@
 /** Turns the assistant's intents into sessions, using data that stays on the phone. */
+import { uniqBy } from 'es-toolkit';
+
 import type { LogChange, MoveIntent, PlanChange, PlannedWorkout } from '@Generated/types.gen';
 import {
   fromClockMinutes,
@@ -6,7 +8,6 @@ import {
   type LocalDateTime,
   toClockMinutes,
 } from '@Utils/clockTimes';
-import { uniqBy } from 'es-toolkit';
 
 import { findNearestStart } from '../Workouts/Conflicts/conflicts';
 import { getDayInterval, type Timeline } from '../Workouts/Conflicts/timeline';

@@ -1,9 +1,10 @@
+import { z } from 'zod';
+
 import { displayNameFormSchema } from '@Domain/Account/accountForms';
 import { dateSchema } from '@Domain/fieldSchemas';
 import { getDateRangeError } from '@Domain/Schedule/dateRangeLimits';
 import { zChallengeRequest, zJoinRequest } from '@Generated/zod.gen';
 import { countDaysBetween, type DateRange, type IsoDate } from '@Utils/dates';
-import { z } from 'zod';
 
 import { extractInviteCode, INVITE_CODE_LENGTH } from './invites';
 

@@ -1,6 +1,7 @@
-import { createNumberField, toNumberInput } from '@Utils/numberInput';
 import { sumBy } from 'es-toolkit';
 import type { z } from 'zod';
+
+import { createNumberField, toNumberInput } from '@Utils/numberInput';
 
 import { createTextField, nameField, nutrientFields, toNutrientValues } from './foodFields';
 import { type FoodItem, MAX_BRAND_LENGTH, MAX_SERVING_LABEL_LENGTH } from './foodItem';

@@ -1,5 +1,6 @@
-import { createNumberField } from '@Utils/numberInput';
 import { z } from 'zod';
+
+import { createNumberField } from '@Utils/numberInput';
 
 import { nameField } from './foodFields';
 import { MAX_GRAMS } from './foodItem';

@@ -1,6 +1,7 @@
-import { createNumberField, createOptionalNumberField, toNumberInput } from '@Utils/numberInput';
 import { mapValues, round } from 'es-toolkit';
 import { z } from 'zod';
+
+import { createNumberField, createOptionalNumberField, toNumberInput } from '@Utils/numberInput';
 
 import { MAX_FOOD_NAME_LENGTH, type Nutrients } from './foodItem';
 import { MAX_KCAL, MAX_MACRO_GRAMS } from './foodTargets';

@@ -6,7 +6,7 @@ import { idSchema } from '../fieldSchemas';
 export const MAX_FOOD_NAME_LENGTH = 140;
 export const MAX_BRAND_LENGTH = 60;
 export const MAX_SERVING_LABEL_LENGTH = 80;
-export const MAX_SERVING_COUNT = 10;
+const MAX_SERVING_COUNT = 10;
 export const MAX_GRAMS = 5000;
 
 /** Energy in kcal and macros in grams. */

@@ -1,5 +1,6 @@
-import type { ClockTime } from '@Utils/clockTimes';
 import { z } from 'zod';
+
+import type { ClockTime } from '@Utils/clockTimes';
 
 import { dateSchema, idSchema } from '../fieldSchemas';
 import { type Portion, portionSchema } from './portion';

@@ -1,6 +1,7 @@
 /** The forms that log food. Each one yields a `LogDraft`. */
-import { createNumberField } from '@Utils/numberInput';
 import { z } from 'zod';
+
+import { createNumberField } from '@Utils/numberInput';
 
 import { createTextField, nutrientFields } from './foodFields';
 import { MAX_FOOD_NAME_LENGTH, MAX_GRAMS } from './foodItem';

@@ -1,5 +1,6 @@
-import { buildPortion } from '@Tests/support/foodFactories';
 import * as fc from 'fast-check';
+
+import { buildPortion } from '@Tests/support/foodFactories';
 
 import { getAmount } from './portion';
 import { GRAMS_INDEX, parsePortionValues, selectServing, toPortionValues } from './portionField';

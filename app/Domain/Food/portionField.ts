@@ -1,6 +1,7 @@
-import { type NumberLimits, parseLimitedNumber, toNumberInput } from '@Utils/numberInput';
 import { compact, round, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import { type NumberLimits, parseLimitedNumber, toNumberInput } from '@Utils/numberInput';
 
 import { MAX_GRAMS, type Serving, servingSchema } from './foodItem';
 import { getAmount, type Portion, portionSchema, resizePortion } from './portion';

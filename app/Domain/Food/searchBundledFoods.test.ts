@@ -1,6 +1,7 @@
+import * as fc from 'fast-check';
+
 import foodQueries from '@Tests/fixtures/foodQueries.json';
 import heldOutFoodQueries from '@Tests/fixtures/heldOutFoodQueries.json';
-import * as fc from 'fast-check';
 
 import { getBundledFood, searchBundledFoods, searchFoods } from './searchBundledFoods';
 

@@ -1,5 +1,6 @@
-import { createNumberField, toNumberInput } from '@Utils/numberInput';
 import { z } from 'zod';
+
+import { createNumberField, toNumberInput } from '@Utils/numberInput';
 
 import type { VolumeUnit } from '../Preferences/preferences';
 import { type NutrientValues, toNutrientValues } from './foodFields';

@@ -1,5 +1,6 @@
-import { buildWaterLog } from '@Tests/support/foodFactories';
 import { range } from 'es-toolkit';
+
+import { buildWaterLog } from '@Tests/support/foodFactories';
 
 import { fromMilliliters, sumWater, toMilliliters } from './water';
 

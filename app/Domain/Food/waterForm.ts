@@ -1,5 +1,6 @@
-import { createNumberField } from '@Utils/numberInput';
 import { z } from 'zod';
+
+import { createNumberField } from '@Utils/numberInput';
 
 import type { VolumeUnit } from '../Preferences/preferences';
 import { fromMilliliters, MAX_WATER_ML, toMilliliters, VOLUME_UNITS } from './water';

@@ -1,7 +1,8 @@
-import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
-import { type DateRange, isDateInRange } from '@Utils/dates';
 import type Decimal from 'decimal.js';
 import { sumBy } from 'es-toolkit';
+
+import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
+import { type DateRange, isDateInRange } from '@Utils/dates';
 
 import type { Shift } from '../Schedule/shift';
 import type { Workplace } from '../Schedule/workplace';

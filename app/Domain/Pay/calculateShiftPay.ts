@@ -1,7 +1,8 @@
-import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
-import type { IsoDate } from '@Utils/dates';
 import type Decimal from 'decimal.js';
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
+
+import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
+import type { IsoDate } from '@Utils/dates';
 
 import type { Shift } from '../Schedule/shift';
 import { getWorkplace, type Workplace } from '../Schedule/workplace';

@@ -1,5 +1,6 @@
-import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
 import Decimal from 'decimal.js';
+
+import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
 
 const PRECISION = 50;
 const EXACT_DECIMAL_PLACES = 30;

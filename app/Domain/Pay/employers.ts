@@ -1,5 +1,6 @@
-import type { DateRange } from '@Utils/dates';
 import { groupBy } from 'es-toolkit';
+
+import type { DateRange } from '@Utils/dates';
 
 import type { Shift } from '../Schedule/shift';
 import type { Workplace } from '../Schedule/workplace';

@@ -1,5 +1,6 @@
-import { getWeekday } from '@Utils/dates';
 import type Decimal from 'decimal.js';
+
+import { getWeekday } from '@Utils/dates';
 
 import type { Shift } from '../Schedule/shift';
 import type { Premium, Workplace } from '../Schedule/workplace';

@@ -1,6 +1,7 @@
+import moment from 'moment-timezone';
+
 import { MILLISECONDS_PER_MINUTE } from '@Utils/clockTimes';
 import { getClockInterval, getSpanMinutes, type Interval } from '@Utils/intervals';
-import moment from 'moment-timezone';
 
 import type { Shift } from '../Schedule/shift';
 

@@ -1,3 +1,6 @@
+import { groupBy, sum, sumBy } from 'es-toolkit';
+import * as fc from 'fast-check';
+
 import {
   createDateArbitrary,
   createShiftsArbitrary,
@@ -6,8 +9,6 @@ import {
 import { buildPaySettings, buildWorkplace } from '@Tests/support/scheduleFactories';
 import { type DateRange, getWeekRange, isDateInRange, listDatesInRange } from '@Utils/dates';
 import { getSpanMinutes } from '@Utils/intervals';
-import { groupBy, sum, sumBy } from 'es-toolkit';
-import * as fc from 'fast-check';
 
 import { calculatePaySummary } from './calculatePaySummary';
 import { PayDecimal, sumDecimals } from './decimals';

@@ -1,5 +1,6 @@
-import { createOptionalDecimalField } from '@Utils/numberInput';
 import { z } from 'zod';
+
+import { createOptionalDecimalField } from '@Utils/numberInput';
 
 import { dateSchema } from '../fieldSchemas';
 import type { EffectiveDate } from './rateHistory';

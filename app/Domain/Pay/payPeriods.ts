@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import {
   addDays,
   addMonths,
@@ -7,7 +9,6 @@ import {
   getMonthRange,
   type IsoDate,
 } from '@Utils/dates';
-import moment from 'moment';
 
 import type { PaySettings } from './paySettings';
 

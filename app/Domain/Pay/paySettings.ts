@@ -1,5 +1,6 @@
-import { DAYS_PER_WEEK, getWeekRange, type IsoDate } from '@Utils/dates';
 import { z } from 'zod';
+
+import { DAYS_PER_WEEK, getWeekRange, type IsoDate } from '@Utils/dates';
 
 import { dateSchema, decimalSchema, idSchema } from '../fieldSchemas';
 
@@ -31,7 +32,6 @@ export const paySettingsSchema = z.object({
   deductions: z.array(deductionSchema),
 });
 
-export type Deduction = z.infer<typeof deductionSchema>;
 export type PaySettings = z.infer<typeof paySettingsSchema>;
 
 export const PERIOD_TYPE_LABELS: Record<PaySettings['periodType'], string> = {

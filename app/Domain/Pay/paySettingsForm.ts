@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { IsoDate } from '@Utils/dates';
 import { createDecimalField, createOptionalDecimalField, toNumberInput } from '@Utils/numberInput';
-import { z } from 'zod';
 
 import type { Workplace } from '../Schedule/workplace';
 import type { Employer } from './employers';

@@ -1,5 +1,6 @@
-import type { IsoDate } from '@Utils/dates';
 import { isEqual, pickBy, sortBy } from 'es-toolkit';
+
+import type { IsoDate } from '@Utils/dates';
 
 import type { RateChange, Workplace } from '../Schedule/workplace';
 

@@ -1,3 +1,6 @@
+import { sortBy } from 'es-toolkit';
+import * as fc from 'fast-check';
+
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import { RecordStores } from '@Stores/RecordStores';
@@ -11,8 +14,6 @@ import {
 } from '@Tests/support/scheduleArbitraries';
 import { buildShift } from '@Tests/support/scheduleFactories';
 import { addDays } from '@Utils/dates';
-import { sortBy } from 'es-toolkit';
-import * as fc from 'fast-check';
 
 import { copyWeek } from './copyWeek';
 import { expandPattern } from './expandPattern';

@@ -1,7 +1,7 @@
-import type { IsoDate } from '@Utils/dates';
-import type { TimeSpan } from '@Utils/intervals';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
+
+import type { TimeSpan } from '@Utils/intervals';
 
 import { dateSchema, idSchema, timeSchema } from '../fieldSchemas';
 
@@ -33,10 +33,6 @@ export function isTimeOff(event: CalendarEvent): boolean {
   return event.type !== 'personal';
 }
 
-export function listTimeOffDates(events: readonly CalendarEvent[]): IsoDate[] {
-  return uniq(events.filter(isTimeOff).map((event) => event.date));
-}
-
 export function countVacationDays(events: readonly CalendarEvent[]): number {
-  return listTimeOffDates(events.filter((event) => event.type === 'vacation')).length;
+  return uniq(events.filter(({ type }) => type === 'vacation').map(({ date }) => date)).length;
 }

@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
 import { buildRotationShifts, buildShift } from '@Tests/support/scheduleFactories';
 import { addDays } from '@Utils/dates';
 import { getSpanMinutes } from '@Utils/intervals';
-import { sumBy } from 'es-toolkit';
 
 import { expandPattern } from './expandPattern';
 import type { Pattern } from './pattern';

@@ -1,7 +1,8 @@
-import { DAYS_PER_WEEK } from '@Utils/dates';
-import { getSpanMinutes } from '@Utils/intervals';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import { DAYS_PER_WEEK } from '@Utils/dates';
+import { getSpanMinutes } from '@Utils/intervals';
 
 import { dateSchema, idSchema } from '../fieldSchemas';
 import { shiftTemplateSchema } from './shift';

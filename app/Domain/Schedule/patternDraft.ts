@@ -1,6 +1,7 @@
+import { compact, isEqual, mapValues, uniq } from 'es-toolkit';
+
 import type { DateRange } from '@Utils/dates';
 import type { TimeSpan } from '@Utils/intervals';
-import { compact, isEqual, mapValues, uniq } from 'es-toolkit';
 
 import { getDateRangeError } from './dateRangeLimits';
 import { type Pattern, rotateSlots } from './pattern';

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import {
   getDatePart,
   getTimePart,
@@ -7,7 +9,6 @@ import {
 } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import type { Formatters } from '@Utils/formatters';
-import { sortBy } from 'es-toolkit';
 
 import type { Preferences } from '../Preferences/preferences';
 import type { Session } from '../Workouts/session';

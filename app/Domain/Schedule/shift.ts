@@ -1,6 +1,7 @@
-import { isOvernight, type TimeSpan } from '@Utils/intervals';
 import { pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import { isOvernight, type TimeSpan } from '@Utils/intervals';
 
 import { dateSchema, decimalSchema, idSchema, timeSchema } from '../fieldSchemas';
 

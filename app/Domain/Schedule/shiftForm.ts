@@ -1,8 +1,9 @@
+import { isEqual, omit } from 'es-toolkit';
+import { z } from 'zod';
+
 import { getSpanMinutes, type TimeSpan } from '@Utils/intervals';
 import { type ParsedNumber, parseLimitedNumber, toNumberInput } from '@Utils/numberInput';
 import { formatDuration } from '@Utils/text';
-import { isEqual, omit } from 'es-toolkit';
-import { z } from 'zod';
 
 import { rateField } from '../Pay/payFields';
 import { MAX_NOTE_LENGTH, type Shift, type ShiftDraft, shiftSchema } from './shift';

@@ -1,10 +1,11 @@
+import { groupBy, orderBy } from 'es-toolkit';
+
 import { type LocalDateTime, MINUTES_PER_HOUR, toClockMinutes } from '@Utils/clockTimes';
 import { getClockInterval } from '@Utils/intervals';
-import { groupBy, orderBy } from 'es-toolkit';
 
 import { getShiftTemplate, type Shift, type ShiftTemplate, sortByStart } from './shift';
 
-export const MIN_REST_MINUTES = 11 * MINUTES_PER_HOUR;
+const MIN_REST_MINUTES = 11 * MINUTES_PER_HOUR;
 const MAX_PRESET_COUNT = 4;
 
 export function hasShiftEnded(shift: Shift, now: LocalDateTime): boolean {

@@ -1,7 +1,8 @@
-import type { IsoDate } from '@Utils/dates';
-import { createOptionalDecimalField, toNumberInput } from '@Utils/numberInput';
 import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import type { IsoDate } from '@Utils/dates';
+import { createOptionalDecimalField, toNumberInput } from '@Utils/numberInput';
 
 import { effectiveDateFields, getEffectiveDate, MAX_AMOUNT, rateField } from '../Pay/payFields';
 import { changePayTerms, getPayTerms, type PayTerms } from '../Pay/rateHistory';

@@ -1,5 +1,6 @@
-import type { Formatters } from '@Utils/formatters';
 import Decimal from 'decimal.js';
+
+import type { Formatters } from '@Utils/formatters';
 
 import type { WeightUnit } from '../Preferences/preferences';
 

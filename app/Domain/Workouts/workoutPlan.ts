@@ -1,5 +1,6 @@
-import { DAYS_PER_WEEK } from '@Utils/dates';
 import { z } from 'zod';
+
+import { DAYS_PER_WEEK } from '@Utils/dates';
 
 import { decimalSchema, idSchema, localDateTimeSchema } from '../fieldSchemas';
 import { MAX_EXERCISE_COUNT, MAX_REPS, MAX_SET_COUNT, type Session } from './session';

@@ -1,5 +1,6 @@
-import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
 import { z } from 'zod';
+
+import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
 
 import { timeSchema } from '../fieldSchemas';
 import { getTrainingWindow } from './Conflicts/timeline';

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
 import { submitSignIn } from '@Tests/support/accountActions';
 import { launchApp, renderApp } from '@Tests/support/renderApp';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';
 import { pressControl } from '@Tests/support/userActions';
-import { Linking } from 'react-native';
 
 const INVITE_URL = 'rotalift://join/WARD3ACE';
 

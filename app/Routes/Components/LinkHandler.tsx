@@ -1,8 +1,9 @@
-import { findLinkedInviteCode } from '@Domain/Challenges/invites';
-import { usePreferences } from '@Hooks/usePreferences';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
+
+import { findLinkedInviteCode } from '@Domain/Challenges/invites';
+import { usePreferences } from '@Hooks/usePreferences';
 
 /** plugins/withHealthRationaleLink.js turns Health Connect's rationale intents into this link. */
 const HEALTH_PRIVACY_URL = 'rotalift://health';

@@ -1,11 +1,12 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+
 import { GridText } from '@Components/GridText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { TabParams } from '@Types/routes';
-import { View } from 'react-native';
 
 const TAB_ICONS = {
   Calendar: 'calendar',

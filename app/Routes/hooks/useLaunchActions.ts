@@ -1,7 +1,8 @@
-import { useServices } from '@Contexts/ServicesContext';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { getDatePart, toLocalDateTime } from '@Utils/clockTimes';
 import { useEffect } from 'react';
+
+import { useServices } from '@Contexts/ServicesContext';
+import { getDatePart, toLocalDateTime } from '@Utils/clockTimes';
 
 /** Opens the screen for a tapped reminder or a home-screen quick action. */
 export function useLaunchActions(): void {

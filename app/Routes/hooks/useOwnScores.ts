@@ -1,3 +1,6 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { pick } from 'es-toolkit';
+
 import { HEALTH_QUERY_KEY } from '@Constants/QueryKeys';
 import { useServices } from '@Contexts/ServicesContext';
 import { acceptsScores } from '@Domain/Challenges/challengePhase';
@@ -7,9 +10,7 @@ import { useToday } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
 import { useChallengeSummaries } from '@Screens/Challenges/hooks/useChallengeSummaries';
 import { readHealthTotal } from '@Services/Health/readHealthTotal';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listDatesInRange } from '@Utils/dates';
-import { pick } from 'es-toolkit';
 
 const SCORED_FIELDS = ['id', 'name', 'metric', 'startDate', 'endDate'] as const;
 

@@ -1,3 +1,6 @@
+import { isEqual } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import {
   MAX_PENDING_REMINDERS,
@@ -11,8 +14,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { useSessions } from '@Hooks/useSessions';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
-import { isEqual } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
 
 /** Keeps the pending notifications equal to the upcoming shifts and workouts. */
 export function useReminderScheduling(): void {

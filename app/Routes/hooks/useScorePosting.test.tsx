@@ -1,6 +1,7 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
 import type { FakeHealthService } from '@Dev/fakes/FakeHealthService';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { openMoreRow } from '@Tests/support/accountActions';
 import {
   createChallengeServices,

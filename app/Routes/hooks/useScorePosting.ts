@@ -1,11 +1,12 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
 import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
 import type { Client } from '@Generated/client';
 import { postScore } from '@Generated/sdk.gen';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { useApiClient } from '@Hooks/useAccount';
 import { getErrorCode, isConnectionFailure } from '@Services/Api/apiErrors';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { type OwnScore, useOwnScores } from './useOwnScores';
 

@@ -1,7 +1,8 @@
-import { useAccountSession } from '@Contexts/AccountProvider';
-import { useSyncScheduler } from '@Contexts/SyncProvider';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+
+import { useAccountSession } from '@Contexts/AccountProvider';
+import { useSyncScheduler } from '@Contexts/SyncProvider';
 
 export function useSyncScheduling(): void {
   const { connection } = useAccountSession();

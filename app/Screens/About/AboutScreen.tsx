@@ -1,10 +1,11 @@
+import Constants from 'expo-constants';
+
 import { Caption } from '@Components/Caption';
 import { Column } from '@Components/Layout';
 import { ListRow } from '@Components/ListRow';
 import { ProductHeading } from '@Components/ProductHeading';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
-import Constants from 'expo-constants';
 
 export function AboutScreen(): React.ReactNode {
   return (

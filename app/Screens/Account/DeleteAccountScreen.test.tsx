@@ -1,8 +1,9 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
 import {
   eventCollection,
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
-import { screen, waitFor } from '@testing-library/react-native';
 import { openMoreRow } from '@Tests/support/accountActions';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { changeAppState, listStoredRecords, restartApp } from '@Tests/support/renderApp';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
@@ -8,7 +10,6 @@ import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import { useAccount } from '@Hooks/useAccount';
 import type { LocalDataChoice } from '@Stores/AccountSession';
-import { useState } from 'react';
 
 import { useAccountDeletion } from './hooks/useAccountDeletion';
 

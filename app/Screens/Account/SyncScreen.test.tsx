@@ -1,6 +1,8 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
 import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { screen, waitFor } from '@testing-library/react-native';
 import { openMoreRow } from '@Tests/support/accountActions';
 import { createTestServices } from '@Tests/support/createTestServices';
 import { changeAppState, listStoredRecords } from '@Tests/support/renderApp';
@@ -12,7 +14,6 @@ import {
   pushFromOtherPhone,
 } from '@Tests/support/syncFactories';
 import { openTab, pressControl, setSwitch } from '@Tests/support/userActions';
-import { range } from 'es-toolkit';
 
 async function renderSyncedApp(services = createTestServices()) {
   const records = buildSaves(eventCollection, [buildEvent({ id: 'dentist', title: 'Dentist' })]);

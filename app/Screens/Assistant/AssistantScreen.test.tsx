@@ -1,7 +1,9 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
 import { chatMessageCollection } from '@Services/Storage/collections/assistantCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { openMoreRow, submitSignIn } from '@Tests/support/accountActions';
 import { MILLISECONDS_PER_DAY } from '@Tests/support/accountFactories';
 import {
@@ -17,7 +19,6 @@ import { listStoredRecords, renderApp, restartApp } from '@Tests/support/renderA
 import { buildScheduleRecords, buildShift, buildWorkplace } from '@Tests/support/scheduleFactories';
 import { buildSession } from '@Tests/support/sessionFactories';
 import { fillField, findControl, openTab, pressControl } from '@Tests/support/userActions';
-import { range } from 'es-toolkit';
 
 const QUESTION = 'How do I warm up?';
 

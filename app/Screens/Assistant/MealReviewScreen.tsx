@@ -1,3 +1,5 @@
+import { useFieldArray, useWatch } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { FormChoiceField, FormDateTimeField } from '@Components/Fields/FormFields';
@@ -9,7 +11,6 @@ import { useZodForm } from '@Hooks/useZodForm';
 import { NutrientCard } from '@Screens/Food/Components/NutrientCard';
 import { SLOT_CHOICES } from '@Screens/Food/slotChoices';
 import type { ScreenProps } from '@Types/routes';
-import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { FoodEstimateFields } from './Components/FoodEstimateFields';
 import { useChatRecords } from './hooks/useChatRecords';

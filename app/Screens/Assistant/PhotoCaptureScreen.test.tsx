@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import {
   ANSWER_TEXT,
   ASSISTANT_ROUTE,

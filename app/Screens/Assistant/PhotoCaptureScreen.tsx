@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { LoadingState } from '@Components/LoadingState';
@@ -5,7 +7,6 @@ import { Screen } from '@Components/Screen';
 import { useServices } from '@Contexts/ServicesContext';
 import { useForegroundEffect } from '@Hooks/useForegroundEffect';
 import type { ScreenProps } from '@Types/routes';
-import { useEffect, useState } from 'react';
 
 import { PhotoCamera } from './Components/PhotoCamera';
 import { useChatRecords, useDraft } from './hooks/useChatRecords';

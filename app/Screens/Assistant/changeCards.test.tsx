@@ -1,8 +1,9 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import type { MoveChange, SwapChange } from '@Generated/types.gen';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   ANSWER_TEXT,
   type AssistantOptions,

@@ -1,10 +1,11 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   foodLogCollection,
   waterLogCollection,
 } from '@Services/Storage/collections/foodCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { screen } from '@testing-library/react-native';
 import { listAssistantRequests, openAssistant, sendMessage } from '@Tests/support/assistantActions';
 import {
   buildPaySettings,

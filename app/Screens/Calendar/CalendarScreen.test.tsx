@@ -1,15 +1,16 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import * as dayNumberModule from '@Components/DayNumber';
 import {
   eventCollection,
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDayName, selectDates } from '@Tests/support/calendarActions';
 import { changeAppState, listStoredRecords, renderApp, restartApp } from '@Tests/support/renderApp';
 import { buildEvent, buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';
 import { countActions, findControl, pressControl } from '@Tests/support/userActions';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const shift = buildShift({ date: '2027-03-03' });
 const records = buildScheduleRecords({ shifts: [shift] });

@@ -1,13 +1,14 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+
 import { AddButton } from '@Components/AddButton';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { UnreadableRecordsBanner } from '@Components/UnreadableRecordsBanner';
 import { useRecords } from '@Hooks/useRecords';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { ConflictBanner } from '@Screens/Workouts/Components/ConflictBanner';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import type { TabParams } from '@Types/routes';
-import { useEffect } from 'react';
 
 import { CalendarActions } from './Components/CalendarActions';
 import { CalendarPager } from './Components/CalendarPager';

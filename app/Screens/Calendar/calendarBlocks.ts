@@ -1,3 +1,5 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { type CalendarEvent, EVENT_TYPES, isTimedEvent } from '@Domain/Schedule/calendarEvent';
 import { SHIFT_KINDS, type ShiftDraft } from '@Domain/Schedule/shift';
@@ -7,7 +9,6 @@ import type { IconName } from '@Types/icons';
 import { getDatePart, toClockMinutes } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import { getClockInterval, type Interval } from '@Utils/intervals';
-import { groupBy, sortBy } from 'es-toolkit';
 
 /** One shift, event or workout, as the month and week views draw it. */
 export interface CalendarBlock {

@@ -1,7 +1,8 @@
+import { sortBy } from 'es-toolkit';
+
 import { MINUTES_PER_DAY, toClockMinutes } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import type { Interval } from '@Utils/intervals';
-import { sortBy } from 'es-toolkit';
 
 import type { CalendarBlock } from './calendarBlocks';
 

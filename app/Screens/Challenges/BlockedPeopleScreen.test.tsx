@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { openMoreRow } from '@Tests/support/accountActions';
 import { OTHER_MEMBER_ID } from '@Tests/support/challengeFactories';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
@@ -9,7 +11,6 @@ import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
 import { listBlockedUsers, removeBlock } from '@Generated/sdk.gen';
 import type { BlockedUser } from '@Generated/types.gen';
 import { useAccount, useApiClient } from '@Hooks/useAccount';
-import { useQuery } from '@tanstack/react-query';
 
 import { UnloadedState } from './Components/UnloadedState';
 import { useChallengeAction } from './hooks/useChallengeAction';

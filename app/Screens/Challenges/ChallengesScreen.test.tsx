@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
 import { screen, waitFor } from '@testing-library/react-native';
+
+import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
 import { openMoreRow } from '@Tests/support/accountActions';
 import { listRequestBodies, openBoard, openChallenges } from '@Tests/support/challengeActions';
 import { buildBoard } from '@Tests/support/challengeFactories';

@@ -1,13 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { RetryBanner } from '@Components/RetryBanner';
 import { Screen } from '@Components/Screen';
 import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
 import { useAccount } from '@Hooks/useAccount';
-import { useFocusEffect } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ScreenProps } from '@Types/routes';
-import { useCallback } from 'react';
 
 import { ChallengeList } from './Components/ChallengeList';
 import { NoPrizesNote } from './Components/NoPrizesNote';

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { Button } from '@Components/Button';
 import { FormTextField } from '@Components/Fields/FormFields';
 import { RetryBanner } from '@Components/RetryBanner';
@@ -7,7 +9,6 @@ import { joinChallenge } from '@Generated/sdk.gen';
 import { useAccount } from '@Hooks/useAccount';
 import { useZodForm } from '@Hooks/useZodForm';
 import type { ScreenProps } from '@Types/routes';
-import type { z } from 'zod';
 
 import { DisplayNameField } from './Components/DisplayNameField';
 import { NoPrizesNote } from './Components/NoPrizesNote';

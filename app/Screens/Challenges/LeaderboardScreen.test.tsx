@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { openMoreRow } from '@Tests/support/accountActions';
 import { openBoard, openChallenges } from '@Tests/support/challengeActions';
 import {

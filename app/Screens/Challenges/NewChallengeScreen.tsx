@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { DateRangeField } from '@Components/Fields/DateRangeField';
 import { FormChoiceField, FormTextField } from '@Components/Fields/FormFields';
@@ -12,7 +14,6 @@ import { useToday } from '@Hooks/useDeviceState';
 import { useZodForm } from '@Hooks/useZodForm';
 import { addDays, countDaysInRange, DAYS_PER_WEEK } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { useWatch } from 'react-hook-form';
 
 import { DisplayNameField } from './Components/DisplayNameField';
 import { NoPrizesNote } from './Components/NoPrizesNote';

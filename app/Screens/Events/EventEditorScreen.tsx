@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { FormDateTimeField, FormTextField } from '@Components/Fields/FormFields';
@@ -17,8 +20,6 @@ import { eventCollection } from '@Services/Storage/collections/scheduleCollectio
 import { buildSaves } from '@Stores/recordChanges';
 import type { ScreenProps } from '@Types/routes';
 import { isOvernight } from '@Utils/intervals';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): React.ReactNode {
   const { date, eventId } = route.params;

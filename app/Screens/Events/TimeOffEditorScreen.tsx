@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { DateListRow } from '@Components/DateListRow';
 import { ChoiceField } from '@Components/Fields/ChoiceField';
@@ -9,7 +11,6 @@ import { getDateRangeError } from '@Domain/Schedule/dateRangeLimits';
 import type { ScreenProps } from '@Types/routes';
 import { countDaysInRange, getBoundingRange, listDatesInRange } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { useState } from 'react';
 
 import { VacationCount } from './Components/VacationCount';
 import { useSaveTimeOff } from './hooks/useSaveTimeOff';

@@ -1,8 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   eventCollection,
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
-import { screen } from '@testing-library/react-native';
 import { selectDates } from '@Tests/support/calendarActions';
 import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
 import { buildEvent, buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';

@@ -1,3 +1,6 @@
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { buildChoices } from '@Components/Fields/ChoiceField';
 import { FormChoiceField, FormTextField } from '@Components/Fields/FormFields';
@@ -5,8 +8,6 @@ import { Screen } from '@Components/Screen';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@Domain/Workouts/exercise';
 import type { ScreenProps } from '@Types/routes';
-import { Controller } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { MEASURE_LABELS } from './exerciseText';
 import { useCustomExerciseForm } from './hooks/useCustomExerciseForm';

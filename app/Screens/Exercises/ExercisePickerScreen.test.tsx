@@ -1,6 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { workoutProfileCollection } from '@Services/Storage/collections/planCollections';
 import { buildSaves, type RecordChange } from '@Stores/recordChanges';
-import { screen } from '@testing-library/react-native';
 import { buildWorkoutProfile } from '@Tests/support/planFactories';
 import { renderApp } from '@Tests/support/renderApp';
 import { fillField, pressControl } from '@Tests/support/userActions';

@@ -1,3 +1,6 @@
+import { xor } from 'es-toolkit';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
@@ -6,8 +9,6 @@ import type { Exercise } from '@Domain/Workouts/exercise';
 import { useExercises } from '@Hooks/useExercises';
 import type { ScreenProps } from '@Types/routes';
 import { formatCount } from '@Utils/text';
-import { xor } from 'es-toolkit';
-import { useState } from 'react';
 
 import { ExerciseBrowser } from './Components/ExerciseBrowser';
 import { ExerciseRow } from './Components/ExerciseRow';

@@ -1,11 +1,12 @@
+import { screen } from '@testing-library/react-native';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+
 import type { CustomExercise } from '@Domain/Workouts/Exercises/customExercise';
 import { customExerciseCollection } from '@Services/Storage/collections/exerciseCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { screen } from '@testing-library/react-native';
 import { buildCustomExercise } from '@Tests/support/exerciseFactories';
 import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
 import { fillField, openTab, pressControl, setSwitch } from '@Tests/support/userActions';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 
 async function openLibrary(customExercises: CustomExercise[] = []) {
   const services = await renderApp({

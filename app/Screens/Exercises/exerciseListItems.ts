@@ -1,5 +1,6 @@
-import { type Exercise, MUSCLE_LABELS, muscleSchema } from '@Domain/Workouts/exercise';
 import { differenceBy, intersectionBy, partition } from 'es-toolkit';
+
+import { type Exercise, MUSCLE_LABELS, muscleSchema } from '@Domain/Workouts/exercise';
 
 /** A section title or an exercise. */
 export type ExerciseListItem = string | Exercise;

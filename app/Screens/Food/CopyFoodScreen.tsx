@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { ChoiceField } from '@Components/Fields/ChoiceField';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
@@ -9,7 +11,6 @@ import { useEditorScreen } from '@Hooks/useEditorScreen';
 import type { ScreenProps } from '@Types/routes';
 import { addDays } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { useState } from 'react';
 
 import { PortionList } from './Components/PortionList';
 import { useBuildFoodSaves } from './hooks/useBuildFoodSaves';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { renderFoodTab } from '@Tests/support/foodActions';
 import { buildCustomFood } from '@Tests/support/foodFactories';
 import { fillField, pressControl } from '@Tests/support/userActions';

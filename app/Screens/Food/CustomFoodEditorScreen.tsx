@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { FieldRow } from '@Components/Fields/FieldRow';
@@ -13,7 +15,6 @@ import { useZodForm } from '@Hooks/useZodForm';
 import { customFoodCollection } from '@Services/Storage/collections/foodCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
 
 import { NutrientFields } from './Components/NutrientFields';
 

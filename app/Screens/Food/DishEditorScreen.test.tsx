@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildRecipePortion } from '@Domain/Food/recipe';
 import {
   recipeCollection,
   savedMealCollection,
 } from '@Services/Storage/collections/foodCollections';
-import { screen } from '@testing-library/react-native';
 import { renderFoodTab } from '@Tests/support/foodActions';
 import { buildCustomFood, buildFoodLog, buildRecipe } from '@Tests/support/foodFactories';
 import { listStoredRecords } from '@Tests/support/renderApp';

@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { FormNumberField, FormTextField } from '@Components/Fields/FormFields';
@@ -8,7 +10,6 @@ import { getServingGrams, getServingNutrients } from '@Domain/Food/recipe';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import type { ScreenProps } from '@Types/routes';
 import { joinDetails } from '@Utils/text';
-import { useWatch } from 'react-hook-form';
 
 import { DishItemFields } from './Components/DishItemFields';
 import { NutrientCard } from './Components/NutrientCard';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { getDayName } from '@Tests/support/calendarActions';
 import { listStoredEntries, renderFoodTab } from '@Tests/support/foodActions';
 import { buildFoodLog, buildNutrients } from '@Tests/support/foodFactories';

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { AddButton } from '@Components/AddButton';
 import { AssistantButton } from '@Components/AssistantButton';
 import { Banner } from '@Components/Banner';
@@ -11,7 +13,6 @@ import { UnreadableRecordsBanner } from '@Components/UnreadableRecordsBanner';
 import { MEAL_SLOTS } from '@Domain/Food/foodLog';
 import { sumNutrients } from '@Domain/Food/nutrients';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 
 import { DayPager } from './Components/DayPager';
 import { DaySummary } from './Components/DaySummary';

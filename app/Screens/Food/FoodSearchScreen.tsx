@@ -1,3 +1,7 @@
+import { isSubset } from 'es-toolkit';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -14,9 +18,6 @@ import { useFormatters } from '@Hooks/useDeviceState';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import type { ScreenProps } from '@Types/routes';
 import { formatCount, joinDetails } from '@Utils/text';
-import { isSubset } from 'es-toolkit';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChip } from './Components/ChoiceChip';
 import { FoodPicker } from './Components/FoodPicker';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { listStoredEntries, renderFoodTab } from '@Tests/support/foodActions';
 import { buildCustomFood, buildFoodLog, buildSavedMeal } from '@Tests/support/foodFactories';
 import { fillField, pickValue, pressControl } from '@Tests/support/userActions';

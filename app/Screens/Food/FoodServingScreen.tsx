@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
@@ -5,7 +7,6 @@ import { listServings } from '@Domain/Food/foodOptions';
 import { useRecords } from '@Hooks/useRecords';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
 
 import { MealServingForm } from './Components/MealServingForm';
 import { QuickAddForm } from './Components/QuickAddForm';

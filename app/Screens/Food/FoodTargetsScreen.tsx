@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -17,7 +19,6 @@ import { usePreferences } from '@Hooks/usePreferences';
 import { useZodForm } from '@Hooks/useZodForm';
 import { foodTargetsCollection } from '@Services/Storage/collections/foodCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { useWatch } from 'react-hook-form';
 
 import { NutrientFields } from './Components/NutrientFields';
 

@@ -1,13 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
 import { Screen } from '@Components/Screen';
 import { SPACING } from '@Constants/Theme';
 import type { FoodOption } from '@Domain/Food/foodOptions';
-import { FlashList } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { OptionRow } from './Components/OptionRow';
 import { useFoodOptions } from './hooks/useFoodOptions';

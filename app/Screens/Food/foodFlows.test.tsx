@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { listStoredEntries, renderFoodTab } from '@Tests/support/foodActions';
 import { buildFoodLog } from '@Tests/support/foodFactories';
 import { countActions, fillField, pressControl } from '@Tests/support/userActions';

@@ -1,7 +1,8 @@
+import type { TextInputProps } from 'react-native';
+
 import type { ChoiceFieldProps } from '@Components/Fields/ChoiceField';
 import { GRAMS_INDEX, type PortionValues, selectServing } from '@Domain/Food/portionField';
 import { getUnitName } from '@Hooks/useFoodFormatters';
-import type { TextInputProps } from 'react-native';
 
 interface PortionControls {
   amountProps: TextInputProps;

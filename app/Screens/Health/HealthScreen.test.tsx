@@ -1,5 +1,6 @@
-import type { FakeHealthService } from '@Dev/fakes/FakeHealthService';
 import { screen, waitFor } from '@testing-library/react-native';
+
+import type { FakeHealthService } from '@Dev/fakes/FakeHealthService';
 import { openMoreRow } from '@Tests/support/accountActions';
 import { changeAppState } from '@Tests/support/renderApp';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { DateRangeField } from '@Components/Fields/DateRangeField';
@@ -9,7 +11,6 @@ import { useShareFile } from '@Hooks/useShareFile';
 import type { ScreenProps } from '@Types/routes';
 import { buildExportFileName } from '@Utils/fileNames';
 import { formatCount } from '@Utils/text';
-import { useState } from 'react';
 
 import { useEmployer } from './hooks/useEmployer';
 import { usePeriodPay } from './hooks/usePeriodPay';

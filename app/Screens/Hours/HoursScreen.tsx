@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { ChoiceField } from '@Components/Fields/ChoiceField';
@@ -6,8 +9,6 @@ import { Screen } from '@Components/Screen';
 import { useToday } from '@Hooks/useDeviceState';
 import { useEmployers } from '@Hooks/useEmployers';
 import { useShiftPresets } from '@Hooks/useShiftPresets';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { PeriodHours } from './Components/PeriodHours';
 

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Caption } from '@Components/Caption';
 import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
 import { IconButton } from '@Components/IconButton';
@@ -6,7 +8,6 @@ import { PeriodSwitcher } from '@Components/PeriodSwitcher';
 import { Screen } from '@Components/Screen';
 import type { PayBasis } from '@Domain/Pay/employers';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
 
 import { MissingRateBanner } from './Components/MissingRateBanner';
 import { BreakdownCard, NetPayCard } from './Components/PayCards';

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListRow } from '@Components/ListRow';
 import { RetryBanner } from '@Components/RetryBanner';
 import { Screen } from '@Components/Screen';
-import { useNavigation } from '@react-navigation/native';
 
 import { AccountSection } from './Components/AccountSection';
 import { AssistantRow } from './Components/AssistantRow';

@@ -1,3 +1,6 @@
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { ItemCard } from '@Components/ItemCard';
@@ -8,8 +11,6 @@ import { SPACING } from '@Constants/Theme';
 import { useUpdatePreferences } from '@Hooks/usePreferences';
 import { createThemedStyles } from '@Hooks/useTheme';
 import type { ScreenProps } from '@Types/routes';
-import { ScrollView } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): React.ReactNode {
   const styles = useStyles();

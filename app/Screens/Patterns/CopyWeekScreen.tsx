@@ -1,3 +1,6 @@
+import { range } from 'es-toolkit';
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { MultiChoiceField } from '@Components/Fields/ChoiceField';
@@ -14,8 +17,6 @@ import { usePreferences } from '@Hooks/usePreferences';
 import type { ScreenProps } from '@Types/routes';
 import { addDays, DAYS_PER_WEEK, getWeekRange, isDateInRange, type IsoDate } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { range } from 'es-toolkit';
-import { useState } from 'react';
 
 import { AdditionsSummary } from './Components/AdditionsSummary';
 

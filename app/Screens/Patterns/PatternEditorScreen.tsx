@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { DateRangeField } from '@Components/Fields/DateRangeField';
 import { WorkplaceField } from '@Components/Fields/WorkplaceField';
@@ -9,7 +11,6 @@ import { BUILT_IN_ROTATIONS, CUSTOM_ROTATION } from '@Domain/Schedule/rotations'
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
 
 import { CycleFields } from './Components/CycleFields';
 import { KindTimeFields } from './Components/KindTimeFields';

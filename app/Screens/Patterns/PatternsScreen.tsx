@@ -1,3 +1,5 @@
+import { orderBy } from 'es-toolkit';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
@@ -5,7 +7,6 @@ import { useToday } from '@Hooks/useDeviceState';
 import { useRecords } from '@Hooks/useRecords';
 import { patternCollection } from '@Services/Storage/collections/scheduleCollections';
 import type { ScreenProps } from '@Types/routes';
-import { orderBy } from 'es-toolkit';
 
 import { PatternCard } from './Components/PatternCard';
 

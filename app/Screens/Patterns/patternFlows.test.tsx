@@ -1,8 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   patternCollection,
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
-import { screen } from '@testing-library/react-native';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { launchApp, listStoredRecords, renderApp } from '@Tests/support/renderApp';
 import { buildEvent, buildScheduleRecords } from '@Tests/support/scheduleFactories';

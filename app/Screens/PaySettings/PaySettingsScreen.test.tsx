@@ -1,5 +1,6 @@
-import { paySettingsCollection } from '@Services/Storage/collections/scheduleCollections';
 import { screen } from '@testing-library/react-native';
+
+import { paySettingsCollection } from '@Services/Storage/collections/scheduleCollections';
 import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
 import {
   buildPaySettings,

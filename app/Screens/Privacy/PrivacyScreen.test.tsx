@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { openMoreRow } from '@Tests/support/accountActions';
 import { renderSignedInApp, type SignedInOptions } from '@Tests/support/renderSignedInApp';
 import { setSwitch } from '@Tests/support/userActions';

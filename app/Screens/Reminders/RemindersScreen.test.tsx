@@ -1,6 +1,7 @@
+import { act, screen } from '@testing-library/react-native';
+
 import { BUILT_IN_ROTATIONS } from '@Domain/Schedule/rotations';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { act, screen } from '@testing-library/react-native';
 import { getDayName } from '@Tests/support/calendarActions';
 import { renderApp } from '@Tests/support/renderApp';
 import {

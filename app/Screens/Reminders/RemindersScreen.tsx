@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { Linking } from 'react-native';
+
 import { Banner } from '@Components/Banner';
 import { Caption } from '@Components/Caption';
 import { type Choice, ChoiceField } from '@Components/Fields/ChoiceField';
@@ -5,8 +8,6 @@ import { Screen } from '@Components/Screen';
 import { useServices } from '@Contexts/ServicesContext';
 import { usePreferences, useUpdatePreferences } from '@Hooks/usePreferences';
 import { formatDuration } from '@Utils/text';
-import { useState } from 'react';
-import { Linking } from 'react-native';
 
 const OFF = 0;
 

@@ -1,3 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
@@ -9,10 +12,8 @@ import { SPACING } from '@Constants/Theme';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
-import { FlashList } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
 import { getDatePart } from '@Utils/clockTimes';
-import { StyleSheet } from 'react-native';
 
 import { ProgressChart } from './Components/ProgressChart';
 import { useExerciseHistory } from './hooks/useExerciseHistory';

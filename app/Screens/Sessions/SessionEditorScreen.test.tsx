@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { renderApp, type RenderOptions } from '@Tests/support/renderApp';
 import { buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';
 import { readStoredSessions } from '@Tests/support/sessionFactories';

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { FormNumberField, FormTextField } from '@Components/Fields/FormFields';
@@ -11,8 +14,6 @@ import { useNow } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
 import type { ScreenProps } from '@Types/routes';
 import { getDatePart } from '@Utils/clockTimes';
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
 
 import { ExerciseList } from './Components/ExerciseList';
 import { SlotWarning } from './Components/SlotWarning';

@@ -1,3 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
@@ -5,12 +8,10 @@ import { Screen } from '@Components/Screen';
 import { DEFAULT_SESSION_TITLE } from '@Domain/Workouts/session';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
 import { useSessions } from '@Hooks/useSessions';
-import { useIsFocused } from '@react-navigation/native';
 import { restTimerCollection } from '@Services/Storage/collections/sessionCollections';
 import { buildDeletes } from '@Stores/recordChanges';
 import { buildSessionDeletes } from '@Stores/sessionRecords';
 import type { ScreenProps } from '@Types/routes';
-import { useMemo } from 'react';
 
 import { PlannedSession } from './Components/PlannedSession';
 import { SessionPlayer } from './Components/SessionPlayer';

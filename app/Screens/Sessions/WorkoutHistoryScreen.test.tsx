@@ -1,5 +1,6 @@
-import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+
+import { buildSessionSaves } from '@Stores/sessionRecords';
 import { renderApp } from '@Tests/support/renderApp';
 import { buildFinishedSession } from '@Tests/support/sessionFactories';
 import { openTab, pickValue, pressControl } from '@Tests/support/userActions';

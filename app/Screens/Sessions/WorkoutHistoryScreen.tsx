@@ -1,3 +1,7 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -11,12 +15,9 @@ import type { Session } from '@Domain/Workouts/session';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
 import { useSessions } from '@Hooks/useSessions';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
 import { getDatePart } from '@Utils/clockTimes';
 import { addDays } from '@Utils/dates';
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { WeeklyWorkoutChart } from './Components/WeeklyWorkoutChart';
 

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { DateListRow } from '@Components/DateListRow';
@@ -16,8 +19,6 @@ import { useToday } from '@Hooks/useDeviceState';
 import { useRecords } from '@Hooks/useRecords';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { PresetChips } from './Components/PresetChips';
 import { ShiftTimeFields } from './Components/ShiftTimeFields';

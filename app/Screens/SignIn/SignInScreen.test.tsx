@@ -1,5 +1,6 @@
-import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
 import { screen } from '@testing-library/react-native';
+
+import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
 import { openMoreRow, submitEmail, submitSignIn } from '@Tests/support/accountActions';
 import {
   launchApp,

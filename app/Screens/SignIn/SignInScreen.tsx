@@ -1,5 +1,6 @@
-import { useAccount } from '@Hooks/useAccount';
 import { useState } from 'react';
+
+import { useAccount } from '@Hooks/useAccount';
 
 import { CodeStep } from './Components/CodeStep';
 import { EmailStep } from './Components/EmailStep';

@@ -1,5 +1,6 @@
-import { FakeBillingService } from '@Dev/fakes/FakeBillingService';
 import { screen } from '@testing-library/react-native';
+
+import { FakeBillingService } from '@Dev/fakes/FakeBillingService';
 import { openMoreRow, submitSignIn } from '@Tests/support/accountActions';
 import { MILLISECONDS_PER_DAY } from '@Tests/support/accountFactories';
 import { createTestServices } from '@Tests/support/createTestServices';

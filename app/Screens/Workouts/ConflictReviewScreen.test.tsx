@@ -1,5 +1,6 @@
-import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+
+import { buildSessionSaves } from '@Stores/sessionRecords';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { addShift, openConflictReview } from '@Tests/support/planActions';
 import { renderApp, restartApp } from '@Tests/support/renderApp';

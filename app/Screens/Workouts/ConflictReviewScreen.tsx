@@ -1,3 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
@@ -5,9 +8,7 @@ import { IconButton } from '@Components/IconButton';
 import { CONTENT_PADDING, Screen } from '@Components/Screen';
 import type { Session } from '@Domain/Workouts/session';
 import { MoveSheet } from '@Screens/Sessions/Components/MoveSheet';
-import { FlashList } from '@shopify/flash-list';
 import type { ScreenProps } from '@Types/routes';
-import { useState } from 'react';
 
 import { ProposalCard } from './Components/ProposalCard';
 import { useConflictReview } from './hooks/useConflictReview';

@@ -1,5 +1,7 @@
-import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+import { intersection } from 'es-toolkit';
+
+import { buildSessionSaves } from '@Stores/sessionRecords';
 import type { TestServices } from '@Tests/support/createTestServices';
 import { buildProfileRecords, getRotation } from '@Tests/support/planFactories';
 import { changeAppState } from '@Tests/support/renderApp';
@@ -7,7 +9,6 @@ import { renderSignedInApp, type SignedInOptions } from '@Tests/support/renderSi
 import { buildRotationShifts, buildScheduleRecords } from '@Tests/support/scheduleFactories';
 import { buildSession, buildSet, readStoredSessions } from '@Tests/support/sessionFactories';
 import { openTab, pressControl } from '@Tests/support/userActions';
-import { intersection } from 'es-toolkit';
 
 const SQUAT_SETS = [buildSet({ reps: 12, weightKg: '60', done: true })];
 const SQUAT_HISTORY = buildSessionSaves([

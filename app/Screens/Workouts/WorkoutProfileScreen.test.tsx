@@ -1,6 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { workoutProfileCollection } from '@Services/Storage/collections/planCollections';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { screen } from '@testing-library/react-native';
 import { openConflictReview } from '@Tests/support/planActions';
 import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
 import { buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';

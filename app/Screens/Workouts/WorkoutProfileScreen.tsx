@@ -1,3 +1,5 @@
+import { useController } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { buildChoices, MultiChoiceField } from '@Components/Fields/ChoiceField';
 import { FormChoiceField } from '@Components/Fields/FormFields';
@@ -11,7 +13,6 @@ import { useZodForm } from '@Hooks/useZodForm';
 import { workoutProfileCollection } from '@Services/Storage/collections/planCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import type { ScreenProps } from '@Types/routes';
-import { useController } from 'react-hook-form';
 
 import { ProfileTimeFields } from './Components/ProfileTimeFields';
 

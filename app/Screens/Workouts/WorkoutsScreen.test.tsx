@@ -1,5 +1,6 @@
-import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+
+import { buildSessionSaves } from '@Stores/sessionRecords';
 import { renderApp } from '@Tests/support/renderApp';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';
 import { buildSession } from '@Tests/support/sessionFactories';

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { AddButton } from '@Components/AddButton';
 import { AssistantButton } from '@Components/AssistantButton';
 import { Button } from '@Components/Button';
@@ -8,7 +10,6 @@ import { Section } from '@Components/Section';
 import { SessionCard } from '@Components/SessionCard';
 import { useToday } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
-import { useNavigation } from '@react-navigation/native';
 
 import { ConflictBanner } from './Components/ConflictBanner';
 import { PlanCard } from './Components/PlanCard';

@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   paySettingsCollection,
   workplaceCollection,
 } from '@Services/Storage/collections/scheduleCollections';
 import type { RecordChange } from '@Stores/recordChanges';
-import { screen } from '@testing-library/react-native';
 import { listStoredRecords, renderApp } from '@Tests/support/renderApp';
 import { buildScheduleRecords, buildShift } from '@Tests/support/scheduleFactories';
 import { fillField, openTab, pickValue, pressControl } from '@Tests/support/userActions';

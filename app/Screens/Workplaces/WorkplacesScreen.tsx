@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { ItemCard } from '@Components/ItemCard';
@@ -10,7 +12,6 @@ import type { Workplace } from '@Domain/Schedule/workplace';
 import { useToday } from '@Hooks/useDeviceState';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import type { ScreenProps } from '@Types/routes';
-import { partition } from 'es-toolkit';
 
 import { useDescribePayTerms } from './hooks/useDescribePayTerms';
 

@@ -1,7 +1,8 @@
+import { jwtDecode } from 'jwt-decode';
+
 import type { Client } from '@Generated/client';
 import { refreshTokens, revokeRefreshToken } from '@Generated/sdk.gen';
 import type { TokenPair } from '@Generated/types.gen';
-import { jwtDecode } from 'jwt-decode';
 
 import { getErrorCode, type SessionEndCode, SessionEndedError } from './apiErrors';
 import type { TokenStorage } from './tokenStorage';

@@ -1,11 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
 import { getAccount } from '@Generated/sdk.gen';
 import type { AccountSession } from '@Stores/AccountSession';
-import { waitFor } from '@testing-library/react-native';
 import { MILLISECONDS_PER_DAY } from '@Tests/support/accountFactories';
 import { createTestServices } from '@Tests/support/createTestServices';
 import { TEST_CODE } from '@Tests/support/FakeAccountServer';
 import { createSignedInSession } from '@Tests/support/renderSignedInApp';
-import { range } from 'es-toolkit';
 
 import { getErrorCode } from './apiErrors';
 

@@ -1,5 +1,6 @@
-import { type Client, createClient } from '@Generated/client';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
+
+import { type Client, createClient } from '@Generated/client';
 
 import type { ApiConfig } from './ApiConfig';
 import { getErrorCode } from './apiErrors';

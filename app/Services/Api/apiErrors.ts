@@ -1,5 +1,6 @@
-import { zErrorResponse } from '@Generated/zod.gen';
 import { isAxiosError } from 'axios';
+
+import { zErrorResponse } from '@Generated/zod.gen';
 
 export type SessionEndCode = 'signed_out' | 'session_expired' | 'account_deleted';
 

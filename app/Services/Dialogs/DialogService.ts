@@ -1,4 +1,4 @@
-export interface DialogAction<Value extends string> {
+interface DialogAction<Value extends string> {
   value: Value;
   label: string;
   isDestructive?: boolean;

@@ -1,4 +1,3 @@
-import { HEALTH_METRICS } from '@Domain/Challenges/metrics';
 import { Linking } from 'react-native';
 import {
   aggregateRecord,
@@ -9,6 +8,8 @@ import {
   requestPermission,
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
+
+import { HEALTH_METRICS } from '@Domain/Challenges/metrics';
 
 import type { HealthAccess, HealthService } from './HealthService';
 

@@ -1,4 +1,3 @@
-import { HEALTH_METRICS } from '@Domain/Challenges/metrics';
 import {
   AuthorizationRequestStatus,
   ComparisonPredicateOperator,
@@ -8,6 +7,8 @@ import {
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
+
+import { HEALTH_METRICS } from '@Domain/Challenges/metrics';
 
 import type { HealthService } from './HealthService';
 

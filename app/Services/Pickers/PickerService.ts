@@ -1,5 +1,6 @@
-import type { ThemeName } from '@Constants/Theme';
 import type { ComponentType } from 'react';
+
+import type { ThemeName } from '@Constants/Theme';
 
 export interface PickerProps {
   mode: 'date' | 'time';

@@ -1,13 +1,14 @@
-import { THEME_COLORS } from '@Constants/Theme';
 import DateTimePicker, {
   type AndroidNativeProps,
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { TIME_FORMAT } from '@Utils/clockTimes';
-import { DATE_FORMAT } from '@Utils/dates';
 import moment from 'moment';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+
+import { THEME_COLORS } from '@Constants/Theme';
+import { TIME_FORMAT } from '@Utils/clockTimes';
+import { DATE_FORMAT } from '@Utils/dates';
 
 import type { PickerProps, PickerService } from './PickerService';
 

@@ -1,6 +1,7 @@
-import { dateSchema } from '@Domain/fieldSchemas';
 import { Mutex } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
+
+import { dateSchema } from '@Domain/fieldSchemas';
 
 import type { PushService } from './PushService';
 

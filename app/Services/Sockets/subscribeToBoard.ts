@@ -1,6 +1,7 @@
+import { noop, random } from 'es-toolkit';
+
 import type { Board } from '@Generated/types.gen';
 import { zBoard } from '@Generated/zod.gen';
-import { noop, random } from 'es-toolkit';
 
 import type { SocketService } from './SocketService';
 

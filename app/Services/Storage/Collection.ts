@@ -1,5 +1,6 @@
-import type { IsoDate } from '@Utils/dates';
 import type { z } from 'zod';
+
+import type { IsoDate } from '@Utils/dates';
 
 export interface StoredRecord {
   id: string;

@@ -1,5 +1,6 @@
-import type { IsoDate } from '@Utils/dates';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
+
+import type { IsoDate } from '@Utils/dates';
 
 export const UNDATED_PARTITION = 'undated';
 export const TOMBSTONE_PARTITION = 'deleted';

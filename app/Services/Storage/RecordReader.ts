@@ -1,6 +1,7 @@
-import type { DateRange, IsoDate } from '@Utils/dates';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
+
+import type { DateRange, IsoDate } from '@Utils/dates';
 
 import type { StoredRecord } from './Collection';
 import { UNDATED_PARTITION } from './KeyIndex';

@@ -6,7 +6,7 @@ import { TOMBSTONE_PARTITION } from './KeyIndex';
 import { RecordTable, type TableContext } from './RecordTable';
 import type { KeyValueStorage } from './StorageService';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 const UNREADABLE_PREFIX_PATTERN = /^(unreadable\/\d+\/)+/;
 

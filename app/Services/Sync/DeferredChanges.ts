@@ -1,6 +1,7 @@
+import { attempt } from 'es-toolkit';
+
 import type { RecordKey, StoredChange } from '@Generated/types.gen';
 import { zStoredChange } from '@Generated/zod.gen';
-import { attempt } from 'es-toolkit';
 
 import { formatRecordKey } from '../Storage/ChangeQueue';
 import type { KeyValueStorage } from '../Storage/StorageService';

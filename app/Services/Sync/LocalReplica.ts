@@ -1,6 +1,7 @@
-import type { PushedChange, PushResponse, RecordKey, StoredChange } from '@Generated/types.gen';
 import { isEqual, keyBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import type { PushedChange, PushResponse, RecordKey, StoredChange } from '@Generated/types.gen';
 
 import { type ChangeQueue, formatRecordKey, type QueuedChange } from '../Storage/ChangeQueue';
 import type { StoredRecord } from '../Storage/Collection';

@@ -1,3 +1,5 @@
+import { noop, range } from 'es-toolkit';
+
 import {
   buildEventChange,
   createSyncedPhone,
@@ -5,7 +7,6 @@ import {
   pushFromOtherPhone,
   SyncTestPhone,
 } from '@Tests/support/syncFactories';
-import { noop, range } from 'es-toolkit';
 
 import { DeferredChanges } from './DeferredChanges';
 

@@ -1,11 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
+import { attempt, noop, range } from 'es-toolkit';
+
 import { splitSession } from '@Domain/Workouts/session';
 import { sessionLogCollection } from '@Services/Storage/collections/sessionCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { waitFor } from '@testing-library/react-native';
 import { MILLISECONDS_PER_DAY } from '@Tests/support/accountFactories';
 import { buildSession, buildSessionExercise, buildSet } from '@Tests/support/sessionFactories';
 import { createSyncedPhone, listServerTitles, SyncTestPhone } from '@Tests/support/syncFactories';
-import { attempt, noop, range } from 'es-toolkit';
 
 function listPushedBatches({ services }: SyncTestPhone) {
   return services.api.listRequests('POST /sync/push').map(({ body }) => body.changes);

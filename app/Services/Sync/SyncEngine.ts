@@ -1,8 +1,9 @@
+import { chunk, delay } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Client } from '@Generated/client';
 import { pullChanges, pushChanges } from '@Generated/sdk.gen';
 import type { RecordKey } from '@Generated/types.gen';
-import { chunk, delay } from 'es-toolkit';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ClockService } from '../Clock/ClockService';
 import type { RecordStorage } from '../Storage/RecordStorage';

@@ -1,10 +1,11 @@
+import { noop } from 'es-toolkit';
+
 import {
   buildEventChange,
   createSyncedPhone,
   listServerTitles,
   pushFromOtherPhone,
 } from '@Tests/support/syncFactories';
-import { noop } from 'es-toolkit';
 
 import { SyncScheduler } from './SyncScheduler';
 

@@ -1,5 +1,6 @@
-import { BUNDLED_EXERCISES } from '@Domain/Workouts/Exercises/bundledExercises';
 import { mapValues, pickBy, xor } from 'es-toolkit';
+
+import { BUNDLED_EXERCISES } from '@Domain/Workouts/Exercises/bundledExercises';
 
 import { solveFrames } from '../animation';
 import { ARM_BONE_LENGTH, type BodySide, LEG_BONE_LENGTH } from '../skeleton';

@@ -6,7 +6,7 @@ import type { AppPage } from './AppPage';
 import { API_URL } from './servers';
 
 /** Creates an account on the dev server and returns its unique email. */
-export async function createLogin(app: AppPage, tier: ScriptedTier, displayName?: string) {
+async function createLogin(app: AppPage, tier: ScriptedTier, displayName?: string) {
   const email = `${tier}-${randomUUID().slice(0, 8)}@example.com`;
   await app.page.request.post(`${API_URL}/dev/logins`, {
     data: { email, tier, displayName },

@@ -4,7 +4,7 @@ import { calculateWordWeights, type Synonym } from './wordWeights';
 export type SearchDocument = { text: string; itemIndex: number; boost: number };
 
 /** Parallel arrays: the documents that have a word, and the word's weight in each. */
-export type Postings = [documentIndexes: number[], weights: number[]];
+type Postings = [documentIndexes: number[], weights: number[]];
 
 export type WordIndex = {
   /** By document index. */

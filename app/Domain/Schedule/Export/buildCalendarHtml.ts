@@ -1,3 +1,5 @@
+import { chunk, escape, uniqBy } from 'es-toolkit';
+
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { getTintColor } from '@Utils/colors';
 import {
@@ -12,7 +14,6 @@ import {
 } from '@Utils/dates';
 import type { Formatters } from '@Utils/formatters';
 import { formatCount } from '@Utils/text';
-import { chunk, escape, uniqBy } from 'es-toolkit';
 
 import { type CalendarEvent, isTimedEvent } from '../calendarEvent';
 import { SHIFT_KINDS } from '../shift';

@@ -1,7 +1,8 @@
+import ICAL from 'ical.js';
+
 import { MILLISECONDS_PER_MINUTE } from '@Utils/clockTimes';
 import { addDays, type IsoDate } from '@Utils/dates';
 import type { TimeSpan } from '@Utils/intervals';
-import ICAL from 'ical.js';
 
 import { getEpochInterval } from '../../Pay/paidTime';
 import { isTimedEvent } from '../calendarEvent';

@@ -1,6 +1,7 @@
+import { sync as icsParser, type VEvent } from 'node-ical';
+
 import { buildEvent, buildShift, buildWorkplace } from '@Tests/support/scheduleFactories';
 import { createFormatters } from '@Utils/formatters';
-import { sync as icsParser, type VEvent } from 'node-ical';
 
 import { buildCalendarHtml } from './buildCalendarHtml';
 import { buildCalendarIcs } from './buildCalendarIcs';

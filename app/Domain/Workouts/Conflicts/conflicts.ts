@@ -1,3 +1,5 @@
+import { minBy, sortBy } from 'es-toolkit';
+
 import {
   fromClockMinutes,
   type LocalDateTime,
@@ -5,7 +7,6 @@ import {
   toClockMinutes,
 } from '@Utils/clockTimes';
 import { hasOverlap } from '@Utils/intervals';
-import { minBy, sortBy } from 'es-toolkit';
 
 import type { Shift } from '../../Schedule/shift';
 import {

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { MINUTES_PER_DAY, toClockMinutes } from '@Utils/clockTimes';
 import { hasOverlap } from '@Utils/intervals';
-import { z } from 'zod';
 
 import { idSchema, localDateTimeSchema } from '../../fieldSchemas';
 import { getDayInterval, type ScheduledSession, type Timeline } from './timeline';

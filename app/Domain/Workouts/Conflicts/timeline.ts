@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import {
   type ClockTime,
   getDatePart,
@@ -9,7 +11,6 @@ import {
 } from '@Utils/clockTimes';
 import { addDays } from '@Utils/dates';
 import { getClockInterval, hasOverlap, type Interval } from '@Utils/intervals';
-import { range } from 'es-toolkit';
 
 import { type CalendarEvent, isTimedEvent } from '../../Schedule/calendarEvent';
 import { type Shift, sortByStart } from '../../Schedule/shift';

@@ -1,5 +1,6 @@
-import { EXERCISE_CLIPS, EXERCISE_STILLS } from '@Constants/ExercisePreviewAssets';
 import { difference, uniq } from 'es-toolkit';
+
+import { EXERCISE_CLIPS, EXERCISE_STILLS } from '@Constants/ExercisePreviewAssets';
 
 import {
   equipmentSchema,

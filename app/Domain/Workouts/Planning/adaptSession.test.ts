@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import {
   buildTestTimeline,
   BUNDLED_LIBRARY,
@@ -7,7 +9,6 @@ import {
 import { buildRotationShifts, buildShift } from '@Tests/support/scheduleFactories';
 import { buildSession, buildSet } from '@Tests/support/sessionFactories';
 import { getDatePart } from '@Utils/clockTimes';
-import { uniq } from 'es-toolkit';
 
 import type { Shift } from '../../Schedule/shift';
 import type { Session, SessionSet } from '../session';

@@ -1,3 +1,5 @@
+import { countBy, uniq } from 'es-toolkit';
+
 import {
   buildNightRotation,
   buildTestTimeline,
@@ -8,7 +10,6 @@ import { buildRotationShifts, buildShift } from '@Tests/support/scheduleFactorie
 import { buildSession, buildSet } from '@Tests/support/sessionFactories';
 import { getDatePart } from '@Utils/clockTimes';
 import { listDatesInRange } from '@Utils/dates';
-import { countBy, uniq } from 'es-toolkit';
 
 import type { WorkoutProfile } from '../workoutProfile';
 import { listPlanWeeks } from './planDraft';

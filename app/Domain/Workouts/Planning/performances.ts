@@ -1,6 +1,7 @@
+import { maxBy, minBy } from 'es-toolkit';
+
 import { getDatePart } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
-import { maxBy, minBy } from 'es-toolkit';
 
 import type { Session, SessionExercise, SessionSet } from '../session';
 import type { RepRange } from './setSchemes';

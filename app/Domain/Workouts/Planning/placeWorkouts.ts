@@ -1,3 +1,5 @@
+import { difference, sortBy, uniqBy } from 'es-toolkit';
+
 import {
   fromClockMinutes,
   type LocalDateTime,
@@ -5,7 +7,6 @@ import {
   toClockMinutes,
 } from '@Utils/clockTimes';
 import { DAYS_PER_WEEK } from '@Utils/dates';
-import { difference, sortBy, uniqBy } from 'es-toolkit';
 
 import type { Timeline } from '../Conflicts/timeline';
 import type { Muscle } from '../exercise';

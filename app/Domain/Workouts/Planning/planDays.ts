@@ -1,6 +1,7 @@
+import { memoize, range, sumBy } from 'es-toolkit';
+
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@Utils/clockTimes';
 import { hasOverlap, type Interval } from '@Utils/intervals';
-import { memoize, range, sumBy } from 'es-toolkit';
 
 import { getDayInterval, getSessionInterval, type Timeline } from '../Conflicts/timeline';
 import { PLAN_DAY_COUNT } from '../workoutPlan';

@@ -1,6 +1,7 @@
+import { range, uniq } from 'es-toolkit';
+
 import { getDatePart, type LocalDateTime } from '@Utils/clockTimes';
 import { addDays, type DateRange, DAYS_PER_WEEK, isDateInRange } from '@Utils/dates';
-import { range, uniq } from 'es-toolkit';
 
 import type { Session } from '../session';
 import { PLAN_WEEK_COUNT, type PlanSource, type WorkoutPlan } from '../workoutPlan';

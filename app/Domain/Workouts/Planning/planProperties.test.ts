@@ -1,3 +1,6 @@
+import { intersection, without } from 'es-toolkit';
+import * as fc from 'fast-check';
+
 import {
   buildWorkoutProfile,
   BUNDLED_LIBRARY,
@@ -7,8 +10,6 @@ import {
 import { buildRotationShifts } from '@Tests/support/scheduleFactories';
 import { addDays } from '@Utils/dates';
 import { hasOverlap } from '@Utils/intervals';
-import { intersection, without } from 'es-toolkit';
-import * as fc from 'fast-check';
 
 import { BUILT_IN_ROTATIONS, type Rotation } from '../../Schedule/rotations';
 import type { Shift } from '../../Schedule/shift';
@@ -37,14 +38,12 @@ const profileArbitrary = fc
   .map(buildWorkoutProfile);
 
 function buildShiftsArbitrary(rotation: Rotation) {
-  return fc
-    .integer({ min: -27, max: 0 })
-    .map((dayOffset) =>
-      buildRotationShifts(rotation, {
-        startDate: addDays('2027-03-01', dayOffset),
-        endDate: '2027-04-05',
-      }),
-    );
+  return fc.integer({ min: -27, max: 0 }).map((dayOffset) =>
+    buildRotationShifts(rotation, {
+      startDate: addDays('2027-03-01', dayOffset),
+      endDate: '2027-04-05',
+    }),
+  );
 }
 
 function listMoves(sessions: Session[], shifts: Shift[], availability: WorkoutProfile) {

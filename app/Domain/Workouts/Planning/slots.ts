@@ -1,7 +1,8 @@
+import { partition } from 'es-toolkit';
+
 import { fromClockMinutes, type LocalDateTime, toClockMinutes } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import { hasOverlap, type Interval } from '@Utils/intervals';
-import { partition } from 'es-toolkit';
 
 import { findShortRests } from '../../Schedule/shiftQueries';
 import {

@@ -1,5 +1,6 @@
-import { countDaysBetween, type IsoDate } from '@Utils/dates';
 import { clamp, isEqual } from 'es-toolkit';
+
+import { countDaysBetween, type IsoDate } from '@Utils/dates';
 
 import type { WeightUnit } from '../../Preferences/preferences';
 import type { Exercise, Measure } from '../exercise';

@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import { getDatePart } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
-import { sumBy } from 'es-toolkit';
 
 import type { Exercise, Measure } from '../exercise';
 import type { Session, SessionSet } from '../session';

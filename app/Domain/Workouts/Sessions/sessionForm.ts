@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   fromClockMinutes,
   getDatePart,
@@ -6,7 +8,6 @@ import {
 } from '@Utils/clockTimes';
 import type { IsoDate } from '@Utils/dates';
 import { createNumberField, toNumberInput } from '@Utils/numberInput';
-import { z } from 'zod';
 
 import { localDateTimeSchema } from '../../fieldSchemas';
 import {

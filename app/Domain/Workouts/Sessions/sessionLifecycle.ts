@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import {
   fromClockMinutes,
   type LocalDateTime,
@@ -6,7 +8,6 @@ import {
   toClockMinutes,
   toTimestamp,
 } from '@Utils/clockTimes';
-import { range } from 'es-toolkit';
 
 import { MAX_SESSION_MINUTES, type Session } from '../session';
 import { markSets } from './exerciseEdits';

@@ -1,5 +1,6 @@
-import { parseLimitedNumber, toNumberInput } from '@Utils/numberInput';
 import Decimal from 'decimal.js';
+
+import { parseLimitedNumber, toNumberInput } from '@Utils/numberInput';
 
 import type { WeightUnit } from '../../Preferences/preferences';
 import type { Measure } from '../exercise';

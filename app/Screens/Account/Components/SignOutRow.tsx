@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListRow } from '@Components/ListRow';
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
 import { showSuccessMessage } from '@Hooks/flashMessages';
 import { useApiAction } from '@Hooks/useApiAction';
-import { useNavigation } from '@react-navigation/native';
 
 export function SignOutRow(): React.ReactNode {
   const navigation = useNavigation();

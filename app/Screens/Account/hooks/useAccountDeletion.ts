@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
 import { showSuccessMessage } from '@Hooks/flashMessages';
 import { useApiAction } from '@Hooks/useApiAction';
-import { useNavigation } from '@react-navigation/native';
 import type { LocalDataChoice } from '@Stores/AccountSession';
 
 const CONFIRMATION_MESSAGES: Record<LocalDataChoice, string> = {

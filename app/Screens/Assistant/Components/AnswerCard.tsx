@@ -1,3 +1,5 @@
+import { ActivityIndicator } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -10,7 +12,6 @@ import type { ChatMessage } from '@Domain/Assistant/chat';
 import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
 import { useColors } from '@Hooks/useTheme';
 import { formatCount, joinDetails } from '@Utils/text';
-import { ActivityIndicator } from 'react-native';
 
 import { CardRows } from './CardRows';
 import { LogProposal } from './Proposals/LogProposal';

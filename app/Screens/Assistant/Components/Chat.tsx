@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Banner } from '@Components/Banner';
 import { Column } from '@Components/Layout';
 import { RetryBanner } from '@Components/RetryBanner';
@@ -5,8 +8,6 @@ import { Screen } from '@Components/Screen';
 import { SPACING } from '@Constants/Theme';
 import type { OutgoingMessage } from '@Domain/Assistant/chat';
 import type { Account } from '@Generated/types.gen';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AI_UNAVAILABLE_MESSAGE } from '../assistantErrors';
 import { useAttachedPhoto } from '../hooks/useAttachedPhoto';

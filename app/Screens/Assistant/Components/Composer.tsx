@@ -1,9 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { Caption } from '@Components/Caption';
 import { TextField } from '@Components/Fields/TextField';
 import { IconButton } from '@Components/IconButton';
 import type { ChatDraft, OutgoingMessage } from '@Domain/Assistant/chat';
 import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
-import { StyleSheet } from 'react-native';
 
 import { usePendingMessage } from '../hooks/useAiRequest';
 import type { AttachedPhoto } from '../hooks/useAttachedPhoto';

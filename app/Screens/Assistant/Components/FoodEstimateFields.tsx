@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import type { Control } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { FormNumberField, FormTextField } from '@Components/Fields/FormFields';
@@ -5,8 +8,6 @@ import { IconButton } from '@Components/IconButton';
 import { Column } from '@Components/Layout';
 import type { MealReviewValues } from '@Domain/Assistant/mealReview';
 import { MACRO_LABELS, MACROS } from '@Domain/Food/nutrients';
-import { useState } from 'react';
-import type { Control } from 'react-hook-form';
 
 interface FoodEstimateFieldsProps {
   control: Control<MealReviewValues, unknown, unknown>;

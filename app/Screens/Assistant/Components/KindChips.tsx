@@ -1,3 +1,6 @@
+import { type ComponentRef, useEffect, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+
 import { Chip } from '@Components/Chip';
 import { ChipStrip } from '@Components/ChipStrip';
 import { MIN_TOUCH_SIZE } from '@Constants/Theme';
@@ -5,8 +8,6 @@ import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
 import type { RequestKind } from '@Generated/types.gen';
 import { zRequestKind } from '@Generated/zod.gen';
 import { formatCount, joinDetails } from '@Utils/text';
-import { type ComponentRef, useEffect, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
 
 interface KindChipsProps {
   value: RequestKind;

@@ -1,3 +1,7 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
 import { Caption } from '@Components/Caption';
 import { Chip } from '@Components/Chip';
 import { ChipStrip } from '@Components/ChipStrip';
@@ -7,9 +11,6 @@ import { SPACING } from '@Constants/Theme';
 import type { ChatMessage } from '@Domain/Assistant/chat';
 import { useRecords } from '@Hooks/useRecords';
 import { chatMessageCollection } from '@Services/Storage/collections/assistantCollections';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { usePendingMessage } from '../hooks/useAiRequest';
 import { listLatestMessages } from '../hooks/useChatRecords';

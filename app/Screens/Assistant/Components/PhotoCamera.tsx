@@ -1,3 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -6,10 +11,6 @@ import { SPACING } from '@Constants/Theme';
 import { useServices } from '@Contexts/ServicesContext';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import type { Shutter } from '@Services/Camera/CameraService';
-import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 interface PhotoCameraProps {
   title: string;

@@ -1,3 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { IconButton } from '@Components/IconButton';
@@ -6,10 +11,6 @@ import { RADIUS } from '@Constants/Theme';
 import { useServices } from '@Contexts/ServicesContext';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
 
 import type { AttachedPhoto } from '../hooks/useAttachedPhoto';
 

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Column } from '@Components/Layout';
@@ -6,7 +8,6 @@ import type { ChatMessage } from '@Domain/Assistant/chat';
 import { useFormatStart } from '@Hooks/useFormatStart';
 import { toLocalDateTime } from '@Utils/clockTimes';
 import { joinDetails } from '@Utils/text';
-import { StyleSheet, View } from 'react-native';
 
 type QuestionBubbleProps = Pick<ChatMessage, 'text' | 'kind' | 'hasPhoto'> & { createdAt?: number };
 

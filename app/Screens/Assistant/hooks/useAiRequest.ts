@@ -1,3 +1,5 @@
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresProvider';
@@ -12,7 +14,6 @@ import { useWorkoutProfile } from '@Hooks/useWorkoutProfile';
 import { getErrorCode } from '@Services/Api/apiErrors';
 import { postAssistantRequest } from '@Services/Api/postAssistantRequest';
 import { chatMessageCollection } from '@Services/Storage/collections/assistantCollections';
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
 import { FINAL_ERROR_MESSAGES } from '../assistantErrors';
 import { listLatestMessages, useChatRecords } from './useChatRecords';

@@ -1,7 +1,8 @@
-import { useServices } from '@Contexts/ServicesContext';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { ScreenProps } from '@Types/routes';
 import { useEffect } from 'react';
+
+import { useServices } from '@Contexts/ServicesContext';
+import type { ScreenProps } from '@Types/routes';
 
 export interface AttachedPhoto {
   photoUri: string | null;

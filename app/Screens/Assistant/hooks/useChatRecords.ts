@@ -1,3 +1,6 @@
+import { sortBy } from 'es-toolkit';
+import { AccessibilityInfo } from 'react-native';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresProvider';
 import {
@@ -15,8 +18,6 @@ import {
 } from '@Services/Storage/collections/assistantCollections';
 import type { RecordReader } from '@Services/Storage/RecordReader';
 import { buildSaves, type RecordChange } from '@Stores/recordChanges';
-import { sortBy } from 'es-toolkit';
-import { AccessibilityInfo } from 'react-native';
 
 export interface Confirmation {
   /** What the card shows from then on. */

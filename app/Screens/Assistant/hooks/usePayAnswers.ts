@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { CardRow, ChatAnswer } from '@Domain/Assistant/chat';
 import {
   CURRENT_PAY_PERIOD,
@@ -13,7 +15,6 @@ import { usePreferences } from '@Hooks/usePreferences';
 import { useRecords } from '@Hooks/useRecords';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { formatDuration, joinDetails } from '@Utils/text';
-import { sumBy } from 'es-toolkit';
 
 type EmployerPay = PeriodPay & { employer: Employer; label: string };
 

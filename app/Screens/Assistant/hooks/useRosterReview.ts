@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   type CheckedRoster,
   checkRosterReview,
@@ -17,7 +19,6 @@ import { useShiftPresets } from '@Hooks/useShiftPresets';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { getBoundingRange } from '@Utils/dates';
 import { joinDetails } from '@Utils/text';
-import { useState } from 'react';
 
 import { useChatRecords } from './useChatRecords';
 

@@ -1,14 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { MAX_MESSAGE_LENGTH, type OutgoingMessage } from '@Domain/Assistant/chat';
 import { parseQuestion } from '@Domain/Assistant/parseQuestion';
 import { REQUEST_KINDS } from '@Domain/Assistant/requestKinds';
 import type { Account } from '@Generated/types.gen';
 import { showErrorMessage } from '@Hooks/flashMessages';
-import { useNavigation } from '@react-navigation/native';
 import { describeApiError } from '@Services/Api/apiErrors';
 import { formatCount } from '@Utils/text';
-import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
 
 import { ERROR_MESSAGES } from '../assistantErrors';
 import { useAiRequest } from './useAiRequest';

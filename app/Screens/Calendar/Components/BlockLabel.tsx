@@ -1,8 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import { GridText } from '@Components/GridText';
 import { Icon } from '@Components/Icon';
 import { RADIUS } from '@Constants/Theme';
 import { getTintColor } from '@Utils/colors';
-import { StyleSheet, View } from 'react-native';
 
 import type { CalendarBlock } from '../calendarBlocks';
 

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Chip } from '@Components/Chip';
 import { IconButton } from '@Components/IconButton';
 import { usePreferences, useUpdatePreferences } from '@Hooks/usePreferences';
-import { useNavigation } from '@react-navigation/native';
 import type { IsoDate } from '@Utils/dates';
 
 export function CalendarActions({ date }: { date: IsoDate }): React.ReactNode {

@@ -1,9 +1,10 @@
+import { useState } from 'react';
+
 import { Column } from '@Components/Layout';
 import { PeriodSwitcher } from '@Components/PeriodSwitcher';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { usePreferences } from '@Hooks/usePreferences';
 import { addDays, addMonths, DAYS_PER_WEEK } from '@Utils/dates';
-import { useState } from 'react';
 
 import type { DateSelection } from '../hooks/useDateSelection';
 import { MonthJumpSheet } from './MonthJumpSheet';

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { Caption } from '@Components/Caption';
 import { Section } from '@Components/Section';
 import { SessionCard } from '@Components/SessionCard';
@@ -12,7 +14,6 @@ import {
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
 import { addDays, type IsoDate } from '@Utils/dates';
-import { sortBy } from 'es-toolkit';
 
 import { EventCard } from './EventCard';
 import { ShiftCard } from './ShiftCard';

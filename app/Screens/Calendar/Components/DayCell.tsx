@@ -1,3 +1,7 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
+import { View } from 'react-native';
+
 import { DayNumber } from '@Components/DayNumber';
 import { GridText } from '@Components/GridText';
 import { Touchable } from '@Components/Touchable';
@@ -6,9 +10,6 @@ import { useFormatters } from '@Hooks/useDeviceState';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { getTintColor } from '@Utils/colors';
 import type { IsoDate } from '@Utils/dates';
-import { isEqual } from 'es-toolkit';
-import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { CalendarBlock } from '../calendarBlocks';
 import type { SelectionActions } from '../hooks/useDateSelection';

@@ -1,8 +1,9 @@
+import { Pressable, View } from 'react-native';
+
 import { createThemedStyles } from '@Hooks/useTheme';
 import { MINUTES_PER_HOUR } from '@Utils/clockTimes';
 import { getTintColor } from '@Utils/colors';
 import type { IsoDate } from '@Utils/dates';
-import { Pressable, View } from 'react-native';
 
 import type { CalendarBlock } from '../calendarBlocks';
 import type { SelectionActions } from '../hooks/useDateSelection';

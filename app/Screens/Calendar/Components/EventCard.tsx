@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { type CalendarEvent, EVENT_TYPES, isTimedEvent } from '@Domain/Schedule/calendarEvent';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useFormatters } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import { VacationCount } from '@Screens/Events/Components/VacationCount';
 import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildDeletes } from '@Stores/recordChanges';

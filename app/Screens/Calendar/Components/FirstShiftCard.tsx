@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { ItemCard } from '@Components/ItemCard';
 import { ACCENT_COLOR } from '@Constants/Theme';
-import { useNavigation } from '@react-navigation/native';
 import type { IsoDate } from '@Utils/dates';
 
 /** The calendar's empty state. It is compact, so that the month stays in view. */

@@ -1,3 +1,6 @@
+import { chunk } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+
 import { GridText } from '@Components/GridText';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { usePreferences } from '@Hooks/usePreferences';
@@ -9,8 +12,6 @@ import {
   type IsoDate,
   listDatesInRange,
 } from '@Utils/dates';
-import { chunk } from 'es-toolkit';
-import { StyleSheet, View } from 'react-native';
 
 import type { BlocksByDate } from '../calendarBlocks';
 import type { SelectionActions } from '../hooks/useDateSelection';

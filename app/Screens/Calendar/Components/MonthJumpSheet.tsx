@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { Chip } from '@Components/Chip';
 import { Row } from '@Components/Layout';
 import { PeriodSwitcher } from '@Components/PeriodSwitcher';
@@ -10,8 +13,6 @@ import {
   type IsoDate,
   listMonthStarts,
 } from '@Utils/dates';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 interface MonthJumpSheetProps {
   date: IsoDate;

@@ -1,3 +1,8 @@
+import { clamp } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
+
 import { usePreferences } from '@Hooks/usePreferences';
 import { useSwipeGesture } from '@Hooks/useSwipeGesture';
 import {
@@ -7,10 +12,6 @@ import {
   getMonthGridRange,
   type IsoDate,
 } from '@Utils/dates';
-import { clamp } from 'es-toolkit';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
 
 import { groupBlocksByDate } from '../calendarBlocks';
 import { useCalendarBlocks } from '../hooks/useCalendarBlocks';

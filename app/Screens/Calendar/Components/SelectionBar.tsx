@@ -1,15 +1,16 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
 import { GridText } from '@Components/GridText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { FADE_MILLISECONDS, RADIUS, SPACING } from '@Constants/Theme';
 import { useBackButton } from '@Hooks/useBackButton';
 import { createThemedStyles } from '@Hooks/useTheme';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { QuickAddPresets } from '@Screens/Shifts/Components/QuickAddPresets';
 import type { IconName } from '@Types/icons';
 import { getBoundingRange, type IsoDate } from '@Utils/dates';
-import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useClearDates } from '../hooks/useClearDates';
 

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Caption } from '@Components/Caption';
 import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
@@ -7,7 +9,6 @@ import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
-import { useNavigation } from '@react-navigation/native';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildDeletes } from '@Stores/recordChanges';
 import { formatDuration, joinDetails } from '@Utils/text';

@@ -1,3 +1,7 @@
+import { range } from 'es-toolkit';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
 import { DayStrip } from '@Components/DayStrip';
 import { GridText } from '@Components/GridText';
 import { SPACING } from '@Constants/Theme';
@@ -6,9 +10,6 @@ import { usePreferences } from '@Hooks/usePreferences';
 import { useSwipeGesture } from '@Hooks/useSwipeGesture';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { getWeekRange, listDatesInRange, padRange } from '@Utils/dates';
-import { range } from 'es-toolkit';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useCalendarBlocks } from '../hooks/useCalendarBlocks';
 import { BlockLabel } from './BlockLabel';

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useRecords } from '@Hooks/useRecords';
 import { useSessions } from '@Hooks/useSessions';
@@ -7,7 +9,6 @@ import {
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
 import type { DateRange } from '@Utils/dates';
-import { useMemo } from 'react';
 
 import {
   buildEventBlock,

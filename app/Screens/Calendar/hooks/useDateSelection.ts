@@ -1,8 +1,9 @@
+import { union, xor } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { useToday } from '@Hooks/useDeviceState';
 import { getBoundingRange, type IsoDate, listDatesInRange } from '@Utils/dates';
-import { union, xor } from 'es-toolkit';
-import { useMemo, useState } from 'react';
 
 interface SelectionState {
   /** Absent while the calendar follows today. */

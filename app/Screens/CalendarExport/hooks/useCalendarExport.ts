@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { getDateRangeError } from '@Domain/Schedule/dateRangeLimits';
 import { buildCalendarHtml } from '@Domain/Schedule/Export/buildCalendarHtml';
@@ -19,7 +21,6 @@ import {
 } from '@Services/Storage/collections/scheduleCollections';
 import { getMonthRange, type IsoDate } from '@Utils/dates';
 import { buildExportFileName } from '@Utils/fileNames';
-import { useState } from 'react';
 
 interface CalendarExportState {
   options: ExportOptions;

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { groupBy } from 'es-toolkit';
+import { useState } from 'react';
+
 import { Caption } from '@Components/Caption';
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
 import type { Board, BoardEntry } from '@Generated/types.gen';
-import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@Utils/text';
-import { groupBy } from 'es-toolkit';
-import { useState } from 'react';
 
 import { EntryRow } from './EntryRow';
 import { MemberSheet } from './MemberSheet';

@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { ItemCard } from '@Components/ItemCard';
 import { Row } from '@Components/Layout';
@@ -7,9 +10,7 @@ import { describeTimeLeft } from '@Domain/Challenges/challengePhase';
 import { METRICS } from '@Domain/Challenges/metrics';
 import type { ChallengeSummary } from '@Generated/types.gen';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import { formatCount, joinDetails } from '@Utils/text';
-import { StyleSheet } from 'react-native';
 
 export function ChallengeCard({ challenge, ownEntry }: ChallengeSummary): React.ReactNode {
   const navigation = useNavigation();

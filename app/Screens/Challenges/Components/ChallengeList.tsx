@@ -1,3 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
+import { sortBy } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Column } from '@Components/Layout';
 import { RetryBanner } from '@Components/RetryBanner';
@@ -5,10 +9,7 @@ import { SPACING } from '@Constants/Theme';
 import { type ChallengePhase, getChallengePhase } from '@Domain/Challenges/challengePhase';
 import type { ChallengeSummary } from '@Generated/types.gen';
 import { useToday } from '@Hooks/useDeviceState';
-import { FlashList } from '@shopify/flash-list';
 import type { IsoDate } from '@Utils/dates';
-import { sortBy } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
 
 import { ChallengeCard } from './ChallengeCard';
 import { NoPrizesNote } from './NoPrizesNote';

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import { deleteChallenge, leaveChallenge } from '@Generated/sdk.gen';
 import type { ChallengeDetails } from '@Generated/types.gen';
-import { useNavigation } from '@react-navigation/native';
 
 import { type ChallengeAction, useChallengeAction } from '../hooks/useChallengeAction';
 

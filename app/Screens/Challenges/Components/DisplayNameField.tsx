@@ -1,7 +1,8 @@
-import { FormTextField } from '@Components/Fields/FormFields';
-import { useAccount } from '@Hooks/useAccount';
 import { useState } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+import { FormTextField } from '@Components/Fields/FormFields';
+import { useAccount } from '@Hooks/useAccount';
 
 interface DisplayNameFieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, unknown>;

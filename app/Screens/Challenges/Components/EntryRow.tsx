@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -11,7 +13,6 @@ import { METRICS } from '@Domain/Challenges/metrics';
 import type { Board, BoardEntry } from '@Generated/types.gen';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { joinDetails } from '@Utils/text';
-import { StyleSheet, View } from 'react-native';
 
 const MENU_ICON_SIZE = 18;
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -8,7 +10,6 @@ import { buildInviteMessage } from '@Domain/Challenges/invites';
 import { replaceInviteCode } from '@Generated/sdk.gen';
 import type { ChallengeDetails } from '@Generated/types.gen';
 import { showErrorMessage } from '@Hooks/flashMessages';
-import { StyleSheet } from 'react-native';
 
 import { useChallengeAction } from '../hooks/useChallengeAction';
 

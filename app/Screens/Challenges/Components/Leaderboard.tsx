@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
@@ -7,8 +10,6 @@ import { getChallengePhase } from '@Domain/Challenges/challengePhase';
 import { METRICS } from '@Domain/Challenges/metrics';
 import type { Account, Board } from '@Generated/types.gen';
 import { useToday } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { BoardEntries } from './BoardEntries';
 import { BoardSummary } from './BoardSummary';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { listRequestBodies, openBoard } from '@Tests/support/challengeActions';
 import {
   buildBoard,

@@ -1,9 +1,10 @@
+import { useState } from 'react';
+
 import { Caption } from '@Components/Caption';
 import { buildChoices } from '@Components/Fields/ChoiceField';
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import type { BoardEntry, ReportRequest } from '@Generated/types.gen';
-import { useState } from 'react';
 
 import { type ChallengeAction, useChallengeAction } from '../hooks/useChallengeAction';
 import { buildBlock, buildMemberRemoval, buildReport, buildScoreRemoval } from '../memberActions';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -5,7 +7,6 @@ import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import { useAccount } from '@Hooks/useAccount';
 import { useApiAction } from '@Hooks/useApiAction';
-import { useState } from 'react';
 
 /** A banner, and the sheet that asks for the score-sharing consent. */
 export function ScoreSharingPrompt({

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
-import { useNavigation } from '@react-navigation/native';
 
 import { NoPrizesNote } from './NoPrizesNote';
 

@@ -1,8 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { LoadingState } from '@Components/LoadingState';
 import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
-import { useQueryClient } from '@tanstack/react-query';
 
 /** Takes the place of a challenge query that has no reply to show. */
 export function UnloadedState({ isLoading }: { isLoading: boolean }): React.ReactNode {

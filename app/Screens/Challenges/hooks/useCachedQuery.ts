@@ -1,3 +1,6 @@
+import { type QueryKey, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
 import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
 import { useStores } from '@Contexts/StoresProvider';
 import type { Client } from '@Generated/client';
@@ -6,8 +9,6 @@ import { useCommitChanges } from '@Hooks/useCommitChanges';
 import type { Collection } from '@Services/Storage/Collection';
 import type { CachedReply } from '@Services/Storage/collections/challengeCollections';
 import { buildSaves, type RecordChange } from '@Stores/recordChanges';
-import { type QueryKey, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 interface CachedQueryOptions<Reply> {
   collection: Collection<CachedReply<Reply>>;

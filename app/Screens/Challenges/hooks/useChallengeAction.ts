@@ -1,10 +1,11 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
 import { useServices } from '@Contexts/ServicesContext';
 import type { Client } from '@Generated/client';
 import { showSuccessMessage } from '@Hooks/flashMessages';
 import { useApiClient } from '@Hooks/useAccount';
 import { useApiAction } from '@Hooks/useApiAction';
-import { useQueryClient } from '@tanstack/react-query';
 
 import { CHALLENGE_ERROR_MESSAGES } from '../challengeErrors';
 

@@ -1,3 +1,5 @@
+import { differenceBy } from 'es-toolkit';
+
 import { listChallenges } from '@Generated/sdk.gen';
 import type { ChallengeSummary } from '@Generated/types.gen';
 import { useAccount } from '@Hooks/useAccount';
@@ -7,7 +9,6 @@ import {
 } from '@Services/Storage/collections/challengeCollections';
 import { buildDeletes } from '@Stores/recordChanges';
 import { GUEST_OWNER_ID } from '@Stores/RecordStores';
-import { differenceBy } from 'es-toolkit';
 
 import { type CachedQuery, useCachedQuery } from './useCachedQuery';
 

@@ -1,3 +1,7 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
 import { CHALLENGES_QUERY_KEY } from '@Constants/QueryKeys';
 import { useAccountSession } from '@Contexts/AccountProvider';
 import type { Client } from '@Generated/client';
@@ -5,12 +9,9 @@ import { updateAccount } from '@Generated/sdk.gen';
 import type { Board } from '@Generated/types.gen';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { describeApiError } from '@Services/Api/apiErrors';
 import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 import { CHALLENGE_ERROR_MESSAGES } from '../challengeErrors';
 

@@ -1,3 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
 import { HEALTH_QUERY_KEY } from '@Constants/QueryKeys';
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
@@ -7,9 +11,6 @@ import { useForegroundEffect } from '@Hooks/useForegroundEffect';
 import { getErrorCode } from '@Services/Api/apiErrors';
 import { subscribeToBoard } from '@Services/Sockets/subscribeToBoard';
 import { cachedBoardCollection } from '@Services/Storage/collections/challengeCollections';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useCachedQuery } from './useCachedQuery';
 

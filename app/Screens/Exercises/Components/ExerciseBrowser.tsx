@@ -1,3 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
@@ -16,9 +20,6 @@ import {
   filterExercises,
   searchExercises,
 } from '@Domain/Workouts/Exercises/searchExercises';
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { buildListItems, type ExerciseListItem } from '../exerciseListItems';
 import { FilterChip } from './FilterChip';

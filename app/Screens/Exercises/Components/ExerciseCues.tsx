@@ -1,8 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Row } from '@Components/Layout';
 import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/Theme';
-import { StyleSheet } from 'react-native';
 
 export function ExerciseCues({ cues }: { cues: readonly string[] }): React.ReactNode {
   if (cues.length === 0) return null;

@@ -1,13 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { Icon } from '@Components/Icon';
 import { EXERCISE_CLIPS } from '@Constants/ExercisePreviewAssets';
 import { PREVIEW_ASPECT_RATIO, PREVIEW_BACKGROUND_COLOR } from '@Constants/ExercisePreviewFormat';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import type { Exercise } from '@Domain/Workouts/exercise';
 import { useForegroundEffect } from '@Hooks/useForegroundEffect';
-import { useIsFocused } from '@react-navigation/native';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 function startSilentLoop(player: VideoPlayer): void {
   player.loop = true;

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -8,7 +10,6 @@ import { Touchable } from '@Components/Touchable';
 import { ACCENT_COLOR, RADIUS, SPACING } from '@Constants/Theme';
 import { type Exercise, MUSCLE_LABELS } from '@Domain/Workouts/exercise';
 import { joinDetails } from '@Utils/text';
-import { StyleSheet, View } from 'react-native';
 
 import { formatEquipment } from '../exerciseText';
 

@@ -1,8 +1,9 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
 import { ChoiceSheet } from '@Components/ChoiceSheet';
 import { buildChoices } from '@Components/Fields/ChoiceField';
-import { useState } from 'react';
 
 interface FilterChipProps<Value extends string> {
   title: string;

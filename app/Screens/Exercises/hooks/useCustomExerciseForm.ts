@@ -1,3 +1,6 @@
+import { omit } from 'es-toolkit';
+import { useState } from 'react';
+
 import { createCustomExercise } from '@Domain/Workouts/Exercises/customExercise';
 import {
   createCustomExerciseFormSchema,
@@ -9,8 +12,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { useZodForm, type ZodForm } from '@Hooks/useZodForm';
 import { customExerciseCollection } from '@Services/Storage/collections/exerciseCollections';
 import { buildSaves } from '@Stores/recordChanges';
-import { omit } from 'es-toolkit';
-import { useState } from 'react';
 
 interface CustomExerciseFormState {
   form: ZodForm<CustomExerciseFormSchema>;

@@ -1,6 +1,7 @@
-import type { Exercise } from '@Domain/Workouts/exercise';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId } from 'react';
+
+import type { Exercise } from '@Domain/Workouts/exercise';
 
 type PickListener = (exercises: Exercise[]) => void;
 

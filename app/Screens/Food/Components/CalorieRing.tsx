@@ -1,9 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
 import { GridText } from '@Components/GridText';
 import { CATEGORY_COLORS } from '@Constants/ItemColors';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useColors } from '@Hooks/useTheme';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 const SIZE = 116;
 const STROKE_WIDTH = 10;

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { GestureDetector } from 'react-native-gesture-handler';
+
 import { DayStrip } from '@Components/DayStrip';
 import { PickerDialog } from '@Components/Fields/PickerDialog';
 import { Column } from '@Components/Layout';
@@ -5,8 +8,6 @@ import { PeriodSwitcher } from '@Components/PeriodSwitcher';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useSwipeGesture } from '@Hooks/useSwipeGesture';
 import { addDays, DAYS_PER_WEEK, type IsoDate } from '@Utils/dates';
-import { useState } from 'react';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 interface DayPagerProps {
   date: IsoDate;

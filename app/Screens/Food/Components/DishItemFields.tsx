@@ -1,3 +1,6 @@
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { Field } from '@Components/Fields/Field';
 import { TextField } from '@Components/Fields/TextField';
@@ -7,8 +10,6 @@ import { Section } from '@Components/Section';
 import type { DishFormValues } from '@Domain/Food/dishForm';
 import { parsePortionValues, type PortionValues } from '@Domain/Food/portionField';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
-import { type Control, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { bindPortionControls } from '../portionControls';
 import { ChoiceChip } from './ChoiceChip';

@@ -1,3 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -9,10 +14,6 @@ import { RetryBanner } from '@Components/RetryBanner';
 import { SPACING } from '@Constants/Theme';
 import { buildFoodOption, type FoodOption } from '@Domain/Food/foodOptions';
 import { searchFoods } from '@Domain/Food/searchBundledFoods';
-import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useFoodOptions } from '../hooks/useFoodOptions';
 

@@ -1,3 +1,6 @@
+import type { PropsWithChildren } from 'react';
+import type { FieldPath, UseFormReturn } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { FormChoiceField, FormDateTimeField } from '@Components/Fields/FormFields';
 import { IconButton } from '@Components/IconButton';
@@ -7,8 +10,6 @@ import type { LogDraft } from '@Domain/Food/logForms';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
-import type { PropsWithChildren } from 'react';
-import type { FieldPath, UseFormReturn } from 'react-hook-form';
 
 import { useBuildFoodSaves } from '../hooks/useBuildFoodSaves';
 import { SLOT_CHOICES } from '../slotChoices';

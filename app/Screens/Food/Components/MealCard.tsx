@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -10,9 +13,7 @@ import { SPACING } from '@Constants/Theme';
 import { getSlotName, type LogTarget, MEAL_SLOT_LABELS, type MealSlot } from '@Domain/Food/foodLog';
 import { sumNutrients } from '@Domain/Food/nutrients';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
-import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@Types/icons';
-import { StyleSheet } from 'react-native';
 
 import { useFoodEntries } from '../hooks/useFoodEntries';
 import { MealMenu } from './MealMenu';

@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { IconButton } from '@Components/IconButton';
 import { ListRow, type ListRowProps } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import { type FoodLog, type LogTarget, MEAL_SLOT_LABELS } from '@Domain/Food/foodLog';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useFormatters } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { buildDeletes } from '@Stores/recordChanges';
 import { addDays } from '@Utils/dates';
 import { joinDetails } from '@Utils/text';
-import { useState } from 'react';
 
 import { useBuildFoodSaves } from '../hooks/useBuildFoodSaves';
 import { useFoodEntries } from '../hooks/useFoodEntries';

@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { AppText } from '@Components/AppText';
 import { FormNumberField } from '@Components/Fields/FormFields';
 import type { LogTarget } from '@Domain/Food/foodLog';
@@ -5,7 +7,6 @@ import { mealServingFormSchema } from '@Domain/Food/logForms';
 import { sumNutrients } from '@Domain/Food/nutrients';
 import type { Portion } from '@Domain/Food/portion';
 import { useZodForm } from '@Hooks/useZodForm';
-import { useWatch } from 'react-hook-form';
 
 import { LogForm } from './LogForm';
 import { NutrientCard } from './NutrientCard';

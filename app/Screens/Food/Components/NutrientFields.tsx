@@ -1,8 +1,9 @@
+import type { Control, FieldPath } from 'react-hook-form';
+
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { FormNumberField } from '@Components/Fields/FormFields';
 import type { NutrientValues } from '@Domain/Food/foodFields';
 import { MACRO_LABELS, MACROS } from '@Domain/Food/nutrients';
-import type { Control, FieldPath } from 'react-hook-form';
 
 interface NutrientFieldsProps<Values extends NutrientValues> {
   control: Control<Values, unknown, unknown>;

@@ -1,9 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ListRow, type ListRowProps } from '@Components/ListRow';
 import { SPACING } from '@Constants/Theme';
 import type { FoodOption } from '@Domain/Food/foodOptions';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { formatCount, joinDetails } from '@Utils/text';
-import { StyleSheet, View } from 'react-native';
 
 interface OptionRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   option: FoodOption;

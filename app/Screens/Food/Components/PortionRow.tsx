@@ -1,10 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Column, Row } from '@Components/Layout';
 import { MIN_TOUCH_SIZE } from '@Constants/Theme';
 import type { Portion } from '@Domain/Food/portion';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
-import { StyleSheet } from 'react-native';
 
 export function PortionRow({ portion }: { portion: Portion }): React.ReactNode {
   const { describeAmount, formatKcal } = useFoodFormatters();

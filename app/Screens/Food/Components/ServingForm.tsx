@@ -1,3 +1,5 @@
+import { useController } from 'react-hook-form';
+
 import { AppText } from '@Components/AppText';
 import { ChoiceField } from '@Components/Fields/ChoiceField';
 import { TextField } from '@Components/Fields/TextField';
@@ -8,7 +10,6 @@ import type { Portion } from '@Domain/Food/portion';
 import { parsePortionValues, toPortionValues } from '@Domain/Food/portionField';
 import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { useZodForm } from '@Hooks/useZodForm';
-import { useController } from 'react-hook-form';
 
 import { bindPortionControls } from '../portionControls';
 import { LogForm } from './LogForm';

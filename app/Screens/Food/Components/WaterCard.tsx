@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { ItemCard } from '@Components/ItemCard';
 import { Row } from '@Components/Layout';
@@ -11,7 +13,6 @@ import { useFoodFormatters } from '@Hooks/useFoodFormatters';
 import { useFoodTargets } from '@Hooks/useFoodTargets';
 import { usePreferences } from '@Hooks/usePreferences';
 import type { IsoDate } from '@Utils/dates';
-import { StyleSheet, View } from 'react-native';
 
 import { useWaterDay } from '../hooks/useWaterDay';
 

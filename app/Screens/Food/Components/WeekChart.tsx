@@ -1,3 +1,5 @@
+import { groupBy, mapValues, mean } from 'es-toolkit';
+
 import { BarChart } from '@Components/BarChart';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -11,7 +13,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import { getWeekRange, type IsoDate, listDatesInRange } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { groupBy, mapValues, mean } from 'es-toolkit';
 
 /** Calories per day in the week of `date`. Renders nothing for a week without entries. */
 export function WeekChart({ date }: { date: IsoDate }): React.ReactNode {

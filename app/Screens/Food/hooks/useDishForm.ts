@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { dishFormSchema } from '@Domain/Food/dishForm';
 import { listServings, refreshPortion } from '@Domain/Food/foodOptions';
@@ -12,7 +14,6 @@ import {
 } from '@Services/Storage/collections/foodCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import type { StackParams } from '@Types/routes';
-import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useFoodEntries } from './useFoodEntries';
 import { useFoodOptions } from './useFoodOptions';

@@ -1,9 +1,10 @@
+import { useStore } from 'zustand';
+
 import { useDeviceStateStore } from '@Contexts/DeviceStateProvider';
 import { getFoodDate } from '@Domain/Food/foodDate';
 import { useToday } from '@Hooks/useDeviceState';
 import { useNearbyShifts } from '@Hooks/useNearbyShifts';
 import type { IsoDate } from '@Utils/dates';
-import { useStore } from 'zustand';
 
 /** Returns the shift-aware date, and re-renders when it changes instead of every minute. */
 export function useFoodDate(): IsoDate {

@@ -1,8 +1,9 @@
+import { sortBy } from 'es-toolkit';
+
 import type { FoodLog, MealSlot } from '@Domain/Food/foodLog';
 import { useRecords } from '@Hooks/useRecords';
 import { foodLogCollection } from '@Services/Storage/collections/foodCollections';
 import type { IsoDate } from '@Utils/dates';
-import { sortBy } from 'es-toolkit';
 
 /** Returns the entries of one meal, or of the whole day without `slot`, in logging order. */
 export function useFoodEntries(filter: { date: IsoDate; slot?: MealSlot } | undefined): FoodLog[] {

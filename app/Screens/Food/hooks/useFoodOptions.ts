@@ -1,3 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { unionBy } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+
 import { useStores } from '@Contexts/StoresProvider';
 import {
   buildSavedOptions,
@@ -7,15 +11,12 @@ import {
   type OptionsById,
 } from '@Domain/Food/foodOptions';
 import { useRecords } from '@Hooks/useRecords';
-import { useFocusEffect } from '@react-navigation/native';
 import {
   customFoodCollection,
   foodLogCollection,
   recipeCollection,
   savedMealCollection,
 } from '@Services/Storage/collections/foodCollections';
-import { unionBy } from 'es-toolkit';
-import { useCallback, useMemo, useState } from 'react';
 
 const RECENT_DATE_COUNT = 30;
 

@@ -1,7 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef } from 'react';
+
 import type { TabParams } from '@Types/routes';
 import type { IsoDate } from '@Utils/dates';
-import { useEffect, useRef } from 'react';
 
 export type FoodTabProps = BottomTabScreenProps<TabParams, 'Food'>;
 

@@ -1,3 +1,5 @@
+import { orderBy } from 'es-toolkit';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { fromMilliliters, type WaterLog } from '@Domain/Food/water';
 import type { EditorScreen } from '@Hooks/useEditorScreen';
@@ -7,7 +9,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { waterLogCollection } from '@Services/Storage/collections/foodCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import type { IsoDate } from '@Utils/dates';
-import { orderBy } from 'es-toolkit';
 
 interface WaterDay {
   /** Latest first. */

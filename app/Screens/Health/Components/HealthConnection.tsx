@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Column } from '@Components/Layout';
@@ -8,7 +10,6 @@ import { useServices } from '@Contexts/ServicesContext';
 import { HEALTH_METRICS } from '@Domain/Challenges/metrics';
 import { useApiAction } from '@Hooks/useApiAction';
 import { useHealthConnection } from '@Hooks/useHealthConnection';
-import { useQuery } from '@tanstack/react-query';
 
 import { TodayTotal } from './TodayTotal';
 

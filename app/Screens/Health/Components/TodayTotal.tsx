@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { AppText } from '@Components/AppText';
 import { ItemCard } from '@Components/ItemCard';
 import { HEALTH_QUERY_KEY } from '@Constants/QueryKeys';
@@ -5,7 +7,6 @@ import { useServices } from '@Contexts/ServicesContext';
 import { formatTotal, type HealthMetric, METRICS } from '@Domain/Challenges/metrics';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { readHealthTotal } from '@Services/Health/readHealthTotal';
-import { useQuery } from '@tanstack/react-query';
 
 interface TodayTotalProps {
   metric: HealthMetric;

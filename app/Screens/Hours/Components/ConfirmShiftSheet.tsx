@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
@@ -9,12 +12,10 @@ import { planShiftAdditions } from '@Domain/Schedule/shiftOverlaps';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useNearbyShifts } from '@Hooks/useNearbyShifts';
-import { useNavigation } from '@react-navigation/native';
 import { PaidTimeBanner } from '@Screens/Shifts/Components/PaidTimeBanner';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { getBoundingRange } from '@Utils/dates';
-import { useState } from 'react';
 
 interface ConfirmShiftSheetProps {
   shift: Shift;

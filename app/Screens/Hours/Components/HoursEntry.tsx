@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { ColorDot } from '@Components/ColorDot';
 import { IconButton } from '@Components/IconButton';
 import { ListRow } from '@Components/ListRow';
@@ -8,7 +10,6 @@ import { useFormatters } from '@Hooks/useDeviceState';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { formatDuration, joinDetails } from '@Utils/text';
-import { useState } from 'react';
 
 import { ConfirmShiftSheet } from './ConfirmShiftSheet';
 

@@ -1,3 +1,6 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { useState } from 'react';
+
 import { Caption } from '@Components/Caption';
 import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
 import { Section } from '@Components/Section';
@@ -6,8 +9,6 @@ import { type Shift, SHIFT_STATUS_LABELS } from '@Domain/Schedule/shift';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { DAYS_PER_WEEK, getCycleRange, type IsoDate } from '@Utils/dates';
 import { formatDuration } from '@Utils/text';
-import { groupBy, sumBy } from 'es-toolkit';
-import { useState } from 'react';
 
 import { HoursEntry } from './HoursEntry';
 

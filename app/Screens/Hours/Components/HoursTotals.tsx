@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -7,7 +9,6 @@ import type { PaySummary } from '@Domain/Pay/calculatePaySummary';
 import type { PeriodPay } from '@Domain/Pay/employers';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { formatDuration } from '@Utils/text';
-import { StyleSheet } from 'react-native';
 
 interface TotalCardProps {
   label: string;

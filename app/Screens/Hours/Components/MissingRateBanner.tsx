@@ -1,5 +1,6 @@
-import { Banner } from '@Components/Banner';
 import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@Components/Banner';
 
 export function MissingRateBanner({ paySettingsId }: { paySettingsId: string }): React.ReactNode {
   const navigation = useNavigation();

@@ -1,3 +1,5 @@
+import type Decimal from 'decimal.js';
+
 import { Card } from '@Components/Card';
 import { Section } from '@Components/Section';
 import { ValueRow } from '@Components/ValueRow';
@@ -6,7 +8,6 @@ import type { PaySummary } from '@Domain/Pay/calculatePaySummary';
 import { buildPayBreakdown } from '@Domain/Pay/payBreakdown';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { formatDuration } from '@Utils/text';
-import type Decimal from 'decimal.js';
 
 interface PayCardProps {
   summary: PaySummary;

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Column } from '@Components/Layout';
 import { ListRow } from '@Components/ListRow';
 import { PeriodSwitcher } from '@Components/PeriodSwitcher';
 import type { Employer } from '@Domain/Pay/employers';
-import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@Utils/text';
 
 import { useConfirmPastShifts } from '../hooks/useConfirmPastShifts';

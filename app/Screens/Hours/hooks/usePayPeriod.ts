@@ -1,9 +1,10 @@
+import { type ComponentProps, useState } from 'react';
+
 import type { PeriodSwitcher } from '@Components/PeriodSwitcher';
 import { getAdjacentPayPeriod, getPayPeriod } from '@Domain/Pay/payPeriods';
 import type { PaySettings } from '@Domain/Pay/paySettings';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { type DateRange, isDateInRange, type IsoDate } from '@Utils/dates';
-import { type ComponentProps, useState } from 'react';
 
 interface PayPeriodState {
   period: DateRange;

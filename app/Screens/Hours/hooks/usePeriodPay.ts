@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
+
 import { calculatePeriodPay, type Employer, type PeriodPay } from '@Domain/Pay/employers';
 import { useRecords } from '@Hooks/useRecords';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import type { DateRange } from '@Utils/dates';
-import { useMemo } from 'react';
 
 export function usePeriodPay(employer: Employer, { startDate, endDate }: DateRange): PeriodPay {
   const shifts = useRecords(shiftCollection);

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
 import { useAccount } from '@Hooks/useAccount';
 import { useSyncSummary } from '@Hooks/useSyncSummary';
 import { useTierSummary } from '@Hooks/useTierSummary';
-import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '@Utils/text';
-import { compact } from 'es-toolkit';
 
 function SyncRow(): React.ReactNode {
   const navigation = useNavigation();

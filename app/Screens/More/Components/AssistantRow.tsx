@@ -1,5 +1,6 @@
-import { ListRow } from '@Components/ListRow';
 import { useNavigation } from '@react-navigation/native';
+
+import { ListRow } from '@Components/ListRow';
 
 export function AssistantRow(): React.ReactNode {
   const { navigate } = useNavigation();

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
 import { useAccount } from '@Hooks/useAccount';
-import { useNavigation } from '@react-navigation/native';
 
 export function ChallengesSection(): React.ReactNode {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
-import { useNavigation } from '@react-navigation/native';
 
 export function WorkSection(): React.ReactNode {
   const navigation = useNavigation();

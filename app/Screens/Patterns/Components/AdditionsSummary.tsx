@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { Banner } from '@Components/Banner';
 import { isTimeOff } from '@Domain/Schedule/calendarEvent';
 import type { ShiftDraft } from '@Domain/Schedule/shift';
@@ -6,7 +8,6 @@ import { useFormatters } from '@Hooks/useDeviceState';
 import { useRecords } from '@Hooks/useRecords';
 import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
 import { formatCount } from '@Utils/text';
-import { uniq } from 'es-toolkit';
 
 const MAX_LISTED_DATES = 5;
 

@@ -1,3 +1,6 @@
+import { range } from 'es-toolkit';
+import { View } from 'react-native';
+
 import { Field } from '@Components/Fields/Field';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { StepperField } from '@Components/Fields/StepperField';
@@ -10,8 +13,6 @@ import { useFormatters } from '@Hooks/useDeviceState';
 import { createThemedStyles } from '@Hooks/useTheme';
 import { DAYS_PER_WEEK } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { range } from 'es-toolkit';
-import { View } from 'react-native';
 
 import type { PatternFieldsProps } from '../hooks/usePatternDraft';
 import { getSlotLabel } from './SequenceStrip';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
@@ -10,7 +12,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { addDays } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { useState } from 'react';
 
 import { buildEndingChanges } from '../patternRecords';
 

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
 import { Sheet } from '@Components/Sheet';
@@ -11,7 +13,6 @@ import { useNearbyShifts } from '@Hooks/useNearbyShifts';
 import { patternCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { addDays } from '@Utils/dates';
-import { useState } from 'react';
 
 import { AdditionsSummary } from './AdditionsSummary';
 import type { PatternSheetProps } from './EndPatternSheet';

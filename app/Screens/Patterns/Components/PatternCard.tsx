@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { ItemCard } from '@Components/ItemCard';
@@ -6,9 +9,7 @@ import { CUSTOM_ROTATION } from '@Domain/Schedule/rotations';
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
-import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@Utils/dates';
-import { useState } from 'react';
 
 import { EndPatternSheet } from './EndPatternSheet';
 import { ExtendPatternSheet } from './ExtendPatternSheet';

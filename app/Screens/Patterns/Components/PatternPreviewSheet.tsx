@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Column } from '@Components/Layout';
@@ -20,7 +22,6 @@ import { MonthGrid } from '@Screens/Calendar/Components/MonthGrid';
 import { eventCollection } from '@Services/Storage/collections/scheduleCollections';
 import { addMonths } from '@Utils/dates';
 import { formatCount, formatDuration } from '@Utils/text';
-import { useState } from 'react';
 
 import { usePatternApplication } from '../hooks/usePatternApplication';
 import { AdditionsSummary } from './AdditionsSummary';

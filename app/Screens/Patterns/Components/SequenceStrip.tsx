@@ -1,8 +1,9 @@
+import { View } from 'react-native';
+
 import { GridText } from '@Components/GridText';
 import { SPACING } from '@Constants/Theme';
 import { SHIFT_KINDS, type ShiftKind } from '@Domain/Schedule/shift';
 import { createThemedStyles } from '@Hooks/useTheme';
-import { View } from 'react-native';
 
 interface SequenceStripProps {
   kinds: readonly (ShiftKind | null)[];

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import { expandPattern } from '@Domain/Schedule/expandPattern';
 import type { Pattern } from '@Domain/Schedule/pattern';
 import { endPattern } from '@Domain/Schedule/patternChanges';
@@ -11,7 +13,6 @@ import {
   shiftCollection,
 } from '@Services/Storage/collections/scheduleCollections';
 import { buildSaves, type RecordChange } from '@Stores/recordChanges';
-import { difference } from 'es-toolkit';
 
 import { buildEndingChanges } from '../patternRecords';
 

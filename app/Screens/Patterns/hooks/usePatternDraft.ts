@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { getYearEndFrom } from '@Domain/Schedule/dateRangeLimits';
 import {
   createPatternDraft,
@@ -8,7 +10,6 @@ import {
 import type { Rotation } from '@Domain/Schedule/rotations';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import type { StackParams } from '@Types/routes';
-import { useState } from 'react';
 
 export interface PatternFieldsProps {
   draft: PatternDraft;

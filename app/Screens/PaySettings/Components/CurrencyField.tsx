@@ -1,7 +1,8 @@
-import { ChoiceRow } from '@Components/ChoiceRow';
-import { useLocale } from '@Hooks/useDeviceState';
 import { union } from 'es-toolkit';
 import { useController } from 'react-hook-form';
+
+import { ChoiceRow } from '@Components/ChoiceRow';
+import { useLocale } from '@Hooks/useDeviceState';
 
 import type { PaySettingsForm } from '../hooks/usePaySettingsForm';
 

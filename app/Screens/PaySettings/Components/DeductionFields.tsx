@@ -1,9 +1,10 @@
+import { useFieldArray } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { AmountField } from '@Components/Fields/AmountField';
 import { FormTextField } from '@Components/Fields/FormFields';
 import { IconButton } from '@Components/IconButton';
 import { Column } from '@Components/Layout';
-import { useFieldArray } from 'react-hook-form';
 
 import type { PaySettingsForm } from '../hooks/usePaySettingsForm';
 

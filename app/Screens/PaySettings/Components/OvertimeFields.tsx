@@ -1,3 +1,7 @@
+import { range } from 'es-toolkit';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { ChoiceRow } from '@Components/ChoiceRow';
@@ -7,9 +11,6 @@ import { Column, Row } from '@Components/Layout';
 import { MAX_OVERTIME_WINDOW_DAYS } from '@Domain/Pay/paySettings';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { DAYS_PER_WEEK } from '@Utils/dates';
-import { range } from 'es-toolkit';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import type { PaySettingsForm } from '../hooks/usePaySettingsForm';
 

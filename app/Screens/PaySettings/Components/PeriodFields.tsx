@@ -1,9 +1,10 @@
+import { useWatch } from 'react-hook-form';
+
 import { ChoiceRow } from '@Components/ChoiceRow';
 import { buildChoices } from '@Components/Fields/ChoiceField';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
 import { PERIOD_TYPE_LABELS } from '@Domain/Pay/paySettings';
 import type { IsoDate } from '@Utils/dates';
-import { useWatch } from 'react-hook-form';
 
 import type { PaySettingsForm } from '../hooks/usePaySettingsForm';
 

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { FormNumberField } from '@Components/Fields/FormFields';
 import { ListRow } from '@Components/ListRow';
 import type { Employer } from '@Domain/Pay/employers';
 import { getPayTerms, usesEmployerRate } from '@Domain/Pay/rateHistory';
 import { useToday } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import { useDescribePayTerms } from '@Screens/Workplaces/hooks/useDescribePayTerms';
 
 import type { PaySettingsForm } from '../hooks/usePaySettingsForm';

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { SwitchRow } from '@Components/SwitchRow';
 import { useAccount } from '@Hooks/useAccount';
 import { useHealthConnection } from '@Hooks/useHealthConnection';
-import { useNavigation } from '@react-navigation/native';
 
 export function HealthChoice(): React.ReactNode {
   const navigation = useNavigation();

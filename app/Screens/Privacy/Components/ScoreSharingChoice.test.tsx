@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+
 import { openMoreRow } from '@Tests/support/accountActions';
 import { renderSignedInApp } from '@Tests/support/renderSignedInApp';
 import { setSwitch } from '@Tests/support/userActions';

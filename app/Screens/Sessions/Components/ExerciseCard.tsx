@@ -1,3 +1,7 @@
+import { isEqual } from 'es-toolkit';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -20,9 +24,6 @@ import { DEFAULT_REST_SECONDS, formatRestTime } from '@Domain/Workouts/Sessions/
 import { ExerciseCues } from '@Screens/Exercises/Components/ExerciseCues';
 import { ExercisePreview } from '@Screens/Exercises/Components/ExercisePreview';
 import { joinDetails } from '@Utils/text';
-import { isEqual } from 'es-toolkit';
-import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { SetErrors } from '../hooks/useSetErrors';
 import { SetHeader, SetRow } from './SetRow';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { MAX_EXERCISE_COUNT, type Session, type SessionExercise } from '@Domain/Workouts/session';
@@ -12,7 +14,6 @@ import { DEFAULT_REST_SECONDS } from '@Domain/Workouts/Sessions/restTimer';
 import { showErrorMessage } from '@Hooks/flashMessages';
 import { useExercises } from '@Hooks/useExercises';
 import { useExercisePicker } from '@Screens/Exercises/hooks/useExercisePicker';
-import { useState } from 'react';
 
 import type { SetErrors } from '../hooks/useSetErrors';
 import { useStableCallback } from '../hooks/useStableCallback';

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Caption } from '@Components/Caption';
 import { ExerciseThumbnail } from '@Components/ExerciseThumbnail';
 import { ListRow } from '@Components/ListRow';
@@ -5,7 +7,6 @@ import { Section } from '@Components/Section';
 import type { Session } from '@Domain/Workouts/session';
 import { useExercises } from '@Hooks/useExercises';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
-import { useNavigation } from '@react-navigation/native';
 
 /** Lists a session's exercises. A row opens its progress once done, and its instructions before. */
 export function ExerciseRows({ session }: { session: Session }): React.ReactNode {

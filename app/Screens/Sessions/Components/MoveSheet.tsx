@@ -1,9 +1,10 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import type { Session } from '@Domain/Workouts/session';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { buildSessionEdit } from '@Stores/sessionRecords';
-import { useState } from 'react';
 
 import { SlotWarning } from './SlotWarning';
 import { StartAtField } from './StartAtField';

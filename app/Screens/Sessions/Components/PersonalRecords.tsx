@@ -1,3 +1,6 @@
+import { groupBy } from 'es-toolkit';
+import { useMemo } from 'react';
+
 import { Caption } from '@Components/Caption';
 import { ItemCard } from '@Components/ItemCard';
 import { Section } from '@Components/Section';
@@ -6,8 +9,6 @@ import type { ExerciseHistory } from '@Domain/Workouts/Sessions/exerciseHistory'
 import { listPersonalRecords, METRIC_LABELS } from '@Domain/Workouts/Sessions/metrics';
 import { useExercises } from '@Hooks/useExercises';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
-import { groupBy } from 'es-toolkit';
-import { useMemo } from 'react';
 
 const RECORD_COLOR = '#9E6A00';
 

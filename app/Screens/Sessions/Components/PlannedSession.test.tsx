@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { workoutPlanCollection } from '@Services/Storage/collections/planCollections';
 import { buildSaves } from '@Stores/recordChanges';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { screen } from '@testing-library/react-native';
 import { generateTestDraft } from '@Tests/support/planFactories';
 import { createSignedInSession } from '@Tests/support/renderSignedInApp';
 import { openSession } from '@Tests/support/sessionActions';

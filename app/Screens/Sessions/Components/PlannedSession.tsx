@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
 import { Row } from '@Components/Layout';
@@ -10,7 +12,6 @@ import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useNow } from '@Hooks/useDeviceState';
 import { PlanReasons } from '@Screens/Workouts/Components/PlanReasons';
 import { buildSessionEdit, buildSessionLogSave } from '@Stores/sessionRecords';
-import { useState } from 'react';
 
 import { useConfirmStart } from '../hooks/useConfirmStart';
 import { ExerciseRows } from './ExerciseRows';

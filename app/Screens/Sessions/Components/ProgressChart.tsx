@@ -1,3 +1,6 @@
+import { maxBy } from 'es-toolkit';
+import { useState } from 'react';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -15,8 +18,6 @@ import {
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { countDaysBetween, fromDayNumber, toDayNumber } from '@Utils/dates';
-import { maxBy } from 'es-toolkit';
-import { useState } from 'react';
 
 import { LineChart } from './LineChart';
 

@@ -1,3 +1,6 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { StepperField } from '@Components/Fields/StepperField';
@@ -7,12 +10,10 @@ import type { Session } from '@Domain/Workouts/session';
 import { copySession, listRecurrenceStarts } from '@Domain/Workouts/Sessions/sessionLifecycle';
 import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useToday } from '@Hooks/useDeviceState';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { buildSessionSaves } from '@Stores/sessionRecords';
 import { getDatePart, getTimePart, type LocalDateTime } from '@Utils/clockTimes';
 import { addDays, DAYS_PER_WEEK } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { useState } from 'react';
 
 import { SlotWarning } from './SlotWarning';
 import { StartAtField } from './StartAtField';

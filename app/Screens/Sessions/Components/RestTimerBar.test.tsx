@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { changeAppState, restartApp } from '@Tests/support/renderApp';
 import { openSession } from '@Tests/support/sessionActions';
 import { buildSession } from '@Tests/support/sessionFactories';

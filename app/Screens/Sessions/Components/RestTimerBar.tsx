@@ -1,3 +1,5 @@
+import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
+
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Column, Row } from '@Components/Layout';
@@ -15,7 +17,6 @@ import { createThemedStyles, useThemeName } from '@Hooks/useTheme';
 import { restTimerCollection } from '@Services/Storage/collections/sessionCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import { formatCount } from '@Utils/text';
-import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
 
 import { useRestCountdown } from '../hooks/useRestCountdown';
 

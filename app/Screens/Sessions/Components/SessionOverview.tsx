@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Caption } from '@Components/Caption';
 import { Card } from '@Components/Card';
@@ -17,7 +19,6 @@ import { useExercises } from '@Hooks/useExercises';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { getDatePart, getTimePart } from '@Utils/clockTimes';
 import { formatDuration, joinDetails } from '@Utils/text';
-import { StyleSheet } from 'react-native';
 
 export function SessionOverview({ session }: { session: Session }): React.ReactNode {
   const { formatDate, formatTime } = useFormatters();

@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
 import { listSets, type Session } from '@Domain/Workouts/session';
 import { buildSessionSaves } from '@Stores/sessionRecords';
-import { screen } from '@testing-library/react-native';
 import { type RenderOptions, restartApp } from '@Tests/support/renderApp';
 import { openSession } from '@Tests/support/sessionActions';
 import {
@@ -9,7 +11,6 @@ import {
   buildSessionExercise,
 } from '@Tests/support/sessionFactories';
 import { fillField, openTab, pressControl } from '@Tests/support/userActions';
-import { useKeepAwake } from 'expo-keep-awake';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

@@ -1,3 +1,6 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { IconButton } from '@Components/IconButton';
@@ -11,8 +14,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { restTimerCollection } from '@Services/Storage/collections/sessionCollections';
 import { toClockMinutes } from '@Utils/clockTimes';
 import { formatCount, formatCountdown, joinDetails } from '@Utils/text';
-import { useKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
 
 import { useSessionPlayer } from '../hooks/useSessionPlayer';
 import { useSetErrors } from '../hooks/useSetErrors';

@@ -1,10 +1,11 @@
-import { buildSessionSaves } from '@Stores/sessionRecords';
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { buildSessionSaves } from '@Stores/sessionRecords';
 import { openSession } from '@Tests/support/sessionActions';
 import { buildFinishedSession } from '@Tests/support/sessionFactories';
 import { fillField, pressControl } from '@Tests/support/userActions';
 import { addDays } from '@Utils/dates';
-import { range } from 'es-toolkit';
 
 /** Opens a session of 70 kg for 8 reps. It follows 50 sessions of 60 kg and, in 2020, a single of 75 kg. */
 function openSummary() {

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Screen } from '@Components/Screen';
 import type { Session } from '@Domain/Workouts/session';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import type { LoadedHistory } from '../hooks/useExerciseHistory';
 import { ExerciseRows } from './ExerciseRows';

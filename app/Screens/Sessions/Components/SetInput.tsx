@@ -1,6 +1,7 @@
+import { TextInput, type TextInputProps } from 'react-native';
+
 import { FONTS, GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, TEXT_STYLES } from '@Constants/Theme';
 import { createThemedStyles, useColors } from '@Hooks/useTheme';
-import { TextInput, type TextInputProps } from 'react-native';
 
 interface SetInputProps extends TextInputProps {
   isInvalid: boolean;

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
 import { Caption } from '@Components/Caption';
 import { GridText } from '@Components/GridText';
 import { Icon } from '@Components/Icon';
@@ -11,8 +14,6 @@ import { showErrorMessage } from '@Hooks/flashMessages';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { createThemedStyles } from '@Hooks/useTheme';
-import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
 
 import { type EditedSet, useSetDrafts } from '../hooks/useSetDrafts';
 import type { SetErrors } from '../hooks/useSetErrors';

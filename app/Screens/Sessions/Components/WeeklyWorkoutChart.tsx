@@ -1,3 +1,5 @@
+import { rangeRight } from 'es-toolkit';
+
 import { AppText } from '@Components/AppText';
 import { type Bar, BarChart } from '@Components/BarChart';
 import { Card } from '@Components/Card';
@@ -5,7 +7,6 @@ import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { usePreferences } from '@Hooks/usePreferences';
 import { useSessions } from '@Hooks/useSessions';
 import { addDays, DAYS_PER_WEEK, getWeekRange } from '@Utils/dates';
-import { rangeRight } from 'es-toolkit';
 
 const WEEK_COUNT = 6;
 

@@ -1,9 +1,10 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
 import { useServices } from '@Contexts/ServicesContext';
 import { countDoneSets } from '@Domain/Workouts/session';
 import { finishSession, resetSession } from '@Domain/Workouts/Sessions/sessionLifecycle';
 import { useNow } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { restTimerCollection } from '@Services/Storage/collections/sessionCollections';
 import { buildDeletes, type RecordChange } from '@Stores/recordChanges';
 import { buildSessionEdit } from '@Stores/sessionRecords';

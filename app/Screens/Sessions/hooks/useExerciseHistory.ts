@@ -1,9 +1,10 @@
-import { collectResults, type ExerciseHistory } from '@Domain/Workouts/Sessions/exerciseHistory';
-import { useSessions } from '@Hooks/useSessions';
 import { useIsFocused } from '@react-navigation/native';
-import type { SessionReader } from '@Stores/sessionRecords';
 import { chunk, delay } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+
+import { collectResults, type ExerciseHistory } from '@Domain/Workouts/Sessions/exerciseHistory';
+import { useSessions } from '@Hooks/useSessions';
+import type { SessionReader } from '@Stores/sessionRecords';
 
 const BATCH_DATE_COUNT = 20;
 

@@ -1,3 +1,6 @@
+import { useEffect, useEffectEvent, useReducer } from 'react';
+import { AccessibilityInfo, AppState } from 'react-native';
+
 import { useServices } from '@Contexts/ServicesContext';
 import {
   getRemainingSeconds,
@@ -5,8 +8,6 @@ import {
   type RestTimer,
 } from '@Domain/Workouts/Sessions/restTimer';
 import { usePreferences } from '@Hooks/usePreferences';
-import { useEffect, useEffectEvent, useReducer } from 'react';
-import { AccessibilityInfo, AppState } from 'react-native';
 
 /** A rest that is noticed later than this ended while the app was suspended or closed. */
 const MAX_ALERT_DELAY_MILLISECONDS = 1500;

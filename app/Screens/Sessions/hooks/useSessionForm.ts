@@ -1,3 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
 import { hasStarted, type Session, type SessionExercise } from '@Domain/Workouts/session';
 import { markSets } from '@Domain/Workouts/Sessions/exerciseEdits';
 import { sessionFormSchema, toSessionFormValues } from '@Domain/Workouts/Sessions/sessionForm';
@@ -7,10 +11,7 @@ import { useCommitChanges } from '@Hooks/useCommitChanges';
 import { useNow } from '@Hooks/useDeviceState';
 import { useEditorScreen } from '@Hooks/useEditorScreen';
 import { useZodForm, type ZodForm } from '@Hooks/useZodForm';
-import { useNavigation } from '@react-navigation/native';
 import { buildSessionEdit, buildSessionSaves } from '@Stores/sessionRecords';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { useConfirmStart } from './useConfirmStart';
 import { type SetErrors, useSetErrors } from './useSetErrors';

@@ -1,3 +1,6 @@
+import { omit } from 'es-toolkit';
+import { useState } from 'react';
+
 import type { Measure } from '@Domain/Workouts/exercise';
 import type { SessionExercise, SessionSet } from '@Domain/Workouts/session';
 import {
@@ -7,8 +10,6 @@ import {
 } from '@Domain/Workouts/Sessions/exerciseEdits';
 import { parseRepsInput, parseWeightInput, toSetInput } from '@Domain/Workouts/Sessions/setInput';
 import { usePreferences } from '@Hooks/usePreferences';
-import { omit } from 'es-toolkit';
-import { useState } from 'react';
 
 interface Draft {
   text: string;
@@ -19,7 +20,7 @@ interface Draft {
   initialValue: Partial<SessionSet>;
 }
 
-export interface SetInputState {
+interface SetInputState {
   value: string;
   isInvalid: boolean;
   onChangeText(text: string): void;

@@ -1,5 +1,6 @@
-import { showErrorMessage } from '@Hooks/flashMessages';
 import { useState } from 'react';
+
+import { showErrorMessage } from '@Hooks/flashMessages';
 
 export interface SetErrors {
   /** Returns the function that removes the error. */

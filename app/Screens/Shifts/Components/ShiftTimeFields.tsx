@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
 import { ChoiceField } from '@Components/Fields/ChoiceField';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
 import { FieldRow } from '@Components/Fields/FieldRow';
@@ -13,8 +16,6 @@ import { parseBreakInput } from '@Domain/Schedule/shiftForm';
 import { getWorkplace } from '@Domain/Schedule/workplace';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import type { TimeSpan } from '@Utils/intervals';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import type { ShiftForm } from '../hooks/useShiftForm';
 import { PaidTimeBanner } from './PaidTimeBanner';

@@ -1,3 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+
 import {
   buildScheduledDraft,
   type Shift,
@@ -22,12 +25,10 @@ import { useNearbyShifts } from '@Hooks/useNearbyShifts';
 import { useShiftPresets } from '@Hooks/useShiftPresets';
 import { useWorkplaces } from '@Hooks/useWorkplaces';
 import { useZodForm, type ZodForm } from '@Hooks/useZodForm';
-import { useIsFocused } from '@react-navigation/native';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import { getBoundingRange, type IsoDate } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
-import { useWatch } from 'react-hook-form';
 
 export type ShiftForm = ZodForm<typeof shiftFormSchema>;
 

@@ -1,10 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { TextField } from '@Components/Fields/TextField';
 import { Column } from '@Components/Layout';
 import { Screen } from '@Components/Screen';
 import { FONTS } from '@Constants/Theme';
-import { StyleSheet } from 'react-native';
 
 import { useCodeForm } from '../hooks/useCodeForm';
 import { ResendButton } from './ResendButton';

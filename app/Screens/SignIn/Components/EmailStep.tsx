@@ -1,3 +1,5 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
@@ -7,7 +9,6 @@ import { useAccountSession } from '@Contexts/AccountProvider';
 import { emailFormSchema } from '@Domain/Account/accountForms';
 import { requestCode } from '@Generated/sdk.gen';
 import { useZodForm } from '@Hooks/useZodForm';
-import { useMutation } from '@tanstack/react-query';
 
 import { describeSignInError } from '../signInErrors';
 

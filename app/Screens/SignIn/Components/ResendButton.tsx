@@ -1,3 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/Theme';
@@ -5,9 +9,6 @@ import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
 import { requestCode } from '@Generated/sdk.gen';
 import { showErrorMessage, showSuccessMessage } from '@Hooks/flashMessages';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { describeSignInError } from '../signInErrors';
 

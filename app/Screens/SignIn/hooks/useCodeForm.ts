@@ -1,6 +1,7 @@
-import { CODE_LENGTH, extractCode } from '@Domain/Account/accountForms';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+
+import { CODE_LENGTH, extractCode } from '@Domain/Account/accountForms';
 
 import { describeSignInError } from '../signInErrors';
 import { useSignIn } from './useSignIn';

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { useServices } from '@Contexts/ServicesContext';
 import type { VerifyRequest } from '@Generated/types.gen';
 import { showSuccessMessage } from '@Hooks/flashMessages';
 import { useUpdatePreferences } from '@Hooks/usePreferences';
-import { useNavigation } from '@react-navigation/native';
 
 /** Returns the function that signs in and then leaves the sign-in screen. */
 export function useSignIn(): (request: VerifyRequest) => Promise<void> {

@@ -1,8 +1,9 @@
+import type { PropsWithChildren } from 'react';
+
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Row } from '@Components/Layout';
-import type { PropsWithChildren } from 'react';
 
 interface FeatureCardProps extends PropsWithChildren {
   title: string;

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { useBilling } from '@Contexts/AccountProvider';
 import { showErrorMessage, showSuccessMessage } from '@Hooks/flashMessages';
 import { useApiAction } from '@Hooks/useApiAction';
 import { useEntitlement } from '@Hooks/useEntitlement';
-import { useNavigation } from '@react-navigation/native';
 
 const UNAVAILABLE_MESSAGE = "Membership can't be bought in this version of the app.";
 

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { useAccountSession } from '@Contexts/AccountProvider';
 import { startTrial } from '@Generated/sdk.gen';
 import { showSuccessMessage } from '@Hooks/flashMessages';
 import { useApiAction } from '@Hooks/useApiAction';
 import { useEntitlement } from '@Hooks/useEntitlement';
-import { useNavigation } from '@react-navigation/native';
 
 const ERROR_MESSAGES = {
   trial_used: 'This account has already used its trial.',

@@ -1,5 +1,6 @@
-import { Banner } from '@Components/Banner';
 import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@Components/Banner';
 import { formatCount } from '@Utils/text';
 
 import { useConflicts } from '../hooks/useConflicts';

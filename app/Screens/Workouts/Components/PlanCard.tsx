@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -8,7 +10,6 @@ import { useEntitlement } from '@Hooks/useEntitlement';
 import { useRecords } from '@Hooks/useRecords';
 import { useSessions } from '@Hooks/useSessions';
 import { useWorkoutProfile } from '@Hooks/useWorkoutProfile';
-import { useNavigation } from '@react-navigation/native';
 import { workoutPlanCollection } from '@Services/Storage/collections/planCollections';
 import { getDatePart } from '@Utils/clockTimes';
 import { formatCount, joinDetails } from '@Utils/text';

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -8,7 +10,6 @@ import { listPlanWeeks } from '@Domain/Workouts/Planning/planDraft';
 import type { PlanSource } from '@Domain/Workouts/workoutPlan';
 import { GOAL_LABELS } from '@Domain/Workouts/workoutProfile';
 import { useWorkoutProfile } from '@Hooks/useWorkoutProfile';
-import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatDuration, joinDetails } from '@Utils/text';
 
 import { usePlanPreview } from '../hooks/usePlanPreview';

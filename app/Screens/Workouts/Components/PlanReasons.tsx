@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { Card } from '@Components/Card';
 import { findConflictCause } from '@Domain/Workouts/Conflicts/conflicts';
 import { getPlacementReason, PLACEMENT_REASON_LABELS } from '@Domain/Workouts/Planning/slots';
@@ -9,7 +11,6 @@ import { useToday } from '@Hooks/useDeviceState';
 import { useExercises } from '@Hooks/useExercises';
 import { useReadTimeline } from '@Hooks/useReadTimeline';
 import { getDatePart } from '@Utils/clockTimes';
-import { groupBy } from 'es-toolkit';
 
 import { ReasonRow } from './ReasonRow';
 

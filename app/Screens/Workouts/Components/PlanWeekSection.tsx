@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
@@ -11,7 +13,6 @@ import type { WorkoutPlan } from '@Domain/Workouts/workoutPlan';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { useFormatStart } from '@Hooks/useFormatStart';
 import { formatCount, formatDuration, joinDetails } from '@Utils/text';
-import { useState } from 'react';
 
 import { WorkoutSheet } from './WorkoutSheet';
 

@@ -1,3 +1,5 @@
+import { type Control, useController, useWatch } from 'react-hook-form';
+
 import { FieldRow } from '@Components/Fields/FieldRow';
 import { FormDateTimeField } from '@Components/Fields/FormFields';
 import { StepperField } from '@Components/Fields/StepperField';
@@ -9,7 +11,6 @@ import {
   type WorkoutProfile,
 } from '@Domain/Workouts/workoutProfile';
 import { formatCount, formatDuration } from '@Utils/text';
-import { type Control, useController, useWatch } from 'react-hook-form';
 
 export function ProfileTimeFields({
   control,

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { useEntitlement } from '@Hooks/useEntitlement';
-import { useNavigation } from '@react-navigation/native';
 
 export function UnlockPlansButton(): React.ReactNode {
   const { navigate } = useNavigation();

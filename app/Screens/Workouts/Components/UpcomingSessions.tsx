@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Section } from '@Components/Section';
 import { SessionCard } from '@Components/SessionCard';
 import { useToday } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 const INITIAL_SESSION_COUNT = 3;
 const PAGE_SIZE = 10;

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import {
   buildProposals,
@@ -13,7 +15,6 @@ import { buildSaves } from '@Stores/recordChanges';
 import { buildSessionEdit } from '@Stores/sessionRecords';
 import { toClockMinutes, toLocalDateTime } from '@Utils/clockTimes';
 import { formatCount } from '@Utils/text';
-import { useMemo } from 'react';
 
 import { useConflicts } from './useConflicts';
 

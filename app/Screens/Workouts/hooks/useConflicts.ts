@@ -1,3 +1,6 @@
+import { isEqual } from 'es-toolkit';
+import { useMemo } from 'react';
+
 import { type Conflict, listConflicts } from '@Domain/Workouts/Conflicts/conflicts';
 import { buildDismissal } from '@Domain/Workouts/Conflicts/dismissal';
 import type { Timeline } from '@Domain/Workouts/Conflicts/timeline';
@@ -7,8 +10,6 @@ import { useReadTimeline } from '@Hooks/useReadTimeline';
 import { useRecords } from '@Hooks/useRecords';
 import { dismissalCollection } from '@Services/Storage/collections/planCollections';
 import { sessionScheduleCollection } from '@Services/Storage/collections/sessionCollections';
-import { isEqual } from 'es-toolkit';
-import { useMemo } from 'react';
 
 /** Returns the flagged sessions whose proposal the user has not skipped. */
 export function useConflicts(): { timeline: Timeline<Session>; conflicts: Conflict<Session>[] } {

@@ -1,3 +1,6 @@
+import { differenceBy, uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+
 import type { Timeline } from '@Domain/Workouts/Conflicts/timeline';
 import type { PlanDraft } from '@Domain/Workouts/Planning/planDraft';
 import type { Session } from '@Domain/Workouts/session';
@@ -10,8 +13,6 @@ import { workoutPlanCollection } from '@Services/Storage/collections/planCollect
 import { buildSaves, type RecordChange } from '@Stores/recordChanges';
 import { buildSessionDeletes, buildSessionSaves } from '@Stores/sessionRecords';
 import { addDays } from '@Utils/dates';
-import { differenceBy, uniq } from 'es-toolkit';
-import { useMemo } from 'react';
 
 interface PlanContext {
   /** The next four weeks, without `replacedSessions`. */

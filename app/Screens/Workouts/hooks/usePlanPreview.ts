@@ -1,3 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import type { Timeline } from '@Domain/Workouts/Conflicts/timeline';
 import { generatePlan } from '@Domain/Workouts/Planning/generatePlan';
@@ -8,9 +11,7 @@ import { useEditorScreen } from '@Hooks/useEditorScreen';
 import { useExercises } from '@Hooks/useExercises';
 import { useTrainingHistory } from '@Hooks/useTrainingHistory';
 import { useWorkoutProfile } from '@Hooks/useWorkoutProfile';
-import { useIsFocused } from '@react-navigation/native';
 import { formatCount } from '@Utils/text';
-import { useMemo } from 'react';
 
 import { usePlanContext } from './usePlanContext';
 

@@ -1,11 +1,12 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
 import { Field } from '@Components/Fields/Field';
 import { Icon } from '@Components/Icon';
 import { Row } from '@Components/Layout';
 import { Touchable } from '@Components/Touchable';
 import { WORKPLACE_COLORS } from '@Constants/ItemColors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/Theme';
-import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { WorkplaceForm } from '../hooks/useWorkplaceForm';
 

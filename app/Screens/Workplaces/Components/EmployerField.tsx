@@ -1,8 +1,9 @@
+import { useState } from 'react';
+
 import { FormChoiceField } from '@Components/Fields/FormFields';
 import { useServices } from '@Contexts/ServicesContext';
 import type { Workplace } from '@Domain/Schedule/workplace';
 import { useEmployers } from '@Hooks/useEmployers';
-import { useState } from 'react';
 
 import type { WorkplaceForm } from '../hooks/useWorkplaceForm';
 

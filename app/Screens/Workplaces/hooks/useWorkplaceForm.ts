@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { WORKPLACE_COLORS } from '@Constants/ItemColors';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresProvider';
@@ -22,7 +24,6 @@ import {
 } from '@Services/Storage/collections/scheduleCollections';
 import { buildDeletes, buildSaves } from '@Stores/recordChanges';
 import type { RecordStores } from '@Stores/RecordStores';
-import { useState } from 'react';
 
 export type WorkplaceForm = ZodForm<typeof workplaceFormSchema>;
 

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { idSchema } from '@Domain/fieldSchemas';
 import { zAccount } from '@Generated/zod.gen';
-import { z } from 'zod';
 
 import type { Collection } from '../Collection';
 

@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { idSchema } from '@Domain/fieldSchemas';
 import type { Board, ChallengeSummary } from '@Generated/types.gen';
 import { zBoard, zChallengeSummary } from '@Generated/zod.gen';
-import { z } from 'zod';
 
 import type { Collection } from '../Collection';
 

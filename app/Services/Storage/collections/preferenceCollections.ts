@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { idSchema } from '@Domain/fieldSchemas';
 import { type Preferences, preferencesSchema } from '@Domain/Preferences/preferences';
-import { z } from 'zod';
 
 import type { Collection } from '../Collection';
 

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import { toPortion } from '@Domain/Assistant/mealReview';
 import { getFoodDate } from '@Domain/Food/foodDate';
 import { getDefaultSlot } from '@Domain/Food/foodLog';
 import type { MealChange } from '@Generated/types.gen';
 import { useNearbyShifts } from '@Hooks/useNearbyShifts';
-import { useNavigation } from '@react-navigation/native';
 import { getDatePart, getTimePart, toLocalDateTime } from '@Utils/clockTimes';
 
 import { useMealProposal } from '../../hooks/useMealProposal';

@@ -1,3 +1,6 @@
+import { uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+
 import { useServices } from '@Contexts/ServicesContext';
 import type { CardRow } from '@Domain/Assistant/chat';
 import { placePlan } from '@Domain/Assistant/workoutChanges';
@@ -11,8 +14,6 @@ import { useFormatStart } from '@Hooks/useFormatStart';
 import { useSetFormatters } from '@Hooks/useSetFormatters';
 import { usePlanContext } from '@Screens/Workouts/hooks/usePlanContext';
 import { formatCount, formatDuration, joinDetails } from '@Utils/text';
-import { uniq } from 'es-toolkit';
-import { useMemo } from 'react';
 
 import type { Confirmation } from '../../hooks/useChatRecords';
 import { type ChangeProps, Proposal } from './Proposal';

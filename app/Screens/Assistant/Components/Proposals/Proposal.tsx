@@ -1,9 +1,10 @@
+import type { PropsWithChildren } from 'react';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { Icon } from '@Components/Icon';
 import { Row } from '@Components/Layout';
 import type { CardRow, ChatMessage } from '@Domain/Assistant/chat';
-import type { PropsWithChildren } from 'react';
 
 import { type Confirmation, useChatRecords } from '../../hooks/useChatRecords';
 import { CardRows } from '../CardRows';

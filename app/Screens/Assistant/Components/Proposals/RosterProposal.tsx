@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@Components/Button';
 import type { RosterChange } from '@Generated/types.gen';
 import { useFormatters } from '@Hooks/useDeviceState';
-import { useNavigation } from '@react-navigation/native';
 import { getBoundingRange } from '@Utils/dates';
 import { formatCount } from '@Utils/text';
 

@@ -1,10 +1,11 @@
+import { useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
 import { listCodesWithoutTimes, suggestTimes } from '@Domain/Assistant/rosterReview';
 import { useFormatters } from '@Hooks/useDeviceState';
 import type { TimeSpan } from '@Utils/intervals';
-import { useState } from 'react';
 
 import type { RosterReviewState } from '../../hooks/useRosterReview';
 import { TimesSheet } from './TimesSheet';

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Caption } from '@Components/Caption';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
@@ -12,8 +15,6 @@ import {
 } from '@Domain/Assistant/rosterReview';
 import { useFormatters } from '@Hooks/useDeviceState';
 import { joinDetails } from '@Utils/text';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { RosterReviewState } from '../../hooks/useRosterReview';
 import { TimesSheet } from './TimesSheet';

@@ -1,3 +1,5 @@
+import { type PropsWithChildren, useState } from 'react';
+
 import { Button } from '@Components/Button';
 import { Caption } from '@Components/Caption';
 import { DateTimeField } from '@Components/Fields/DateTimeField';
@@ -6,7 +8,6 @@ import { Sheet } from '@Components/Sheet';
 import type { IsoDate } from '@Utils/dates';
 import { getSpanMinutes, isOvernight, type TimeSpan } from '@Utils/intervals';
 import { formatDuration, joinDetails } from '@Utils/text';
-import { type PropsWithChildren, useState } from 'react';
 
 interface TimesSheetProps<Values> extends PropsWithChildren {
   title: string;
