@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@Constants/Theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const MIN_TITLE_WIDTH = 110;
 
 interface HeaderProps {
   title: string;
@@ -14,6 +16,8 @@ interface HeaderProps {
 
 export function Header({ title, hasBackButton, actions }: HeaderProps): React.ReactNode {
   const navigation = useNavigation();
+  // With large system text, the actions wrap to a second row before a word of the title breaks.
+  const minWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View style={styles.header}>
@@ -22,11 +26,11 @@ export function Header({ title, hasBackButton, actions }: HeaderProps): React.Re
         role="heading"
         variant="title"
         numberOfLines={2}
-        style={[styles.title, !hasBackButton && styles.titleAtEdge]}
+        style={[styles.title, { minWidth }, !hasBackButton && styles.titleAtEdge]}
       >
         {title}
       </AppText>
-      {actions}
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -35,9 +39,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: 56,
     padding: SPACING.xs,
   },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   title: { flex: 1 },
   titleAtEdge: { marginLeft: SPACING.md },
 });

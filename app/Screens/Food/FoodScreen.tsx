@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AddButton } from '@Components/AddButton';
 import { AssistantButton } from '@Components/AssistantButton';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
@@ -45,7 +44,6 @@ export function FoodScreen(props: FoodTabProps): React.ReactNode {
           />
         </>
       }
-      floatingAction={<AddButton date={date} />}
     >
       <UnreadableRecordsBanner />
       <DayPager

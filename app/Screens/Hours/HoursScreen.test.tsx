@@ -25,7 +25,9 @@ test('keeps confirmed and scheduled hours apart', async () => {
   });
 
   expect(screen.getByTestId('Confirmed total')).toHaveTextContent('Confirmed8 h$160.00 gross');
-  expect(screen.getByTestId('Scheduled total')).toHaveTextContent('Scheduled4 h$240.00 projected');
+  expect(screen.getByTestId('Scheduled total')).toHaveTextContent(
+    'Scheduled4 h$240.00 projected total',
+  );
 });
 
 test('corrects the end time while confirming', async () => {
@@ -89,7 +91,9 @@ test('opens on the employer of the usual shift', async () => {
     ],
   });
 
-  expect(screen.getByTestId('Scheduled total')).toHaveTextContent('Scheduled16 h$320.00 projected');
+  expect(screen.getByTestId('Scheduled total')).toHaveTextContent(
+    'Scheduled16 h$320.00 projected total',
+  );
 });
 
 test('switches between employers', async () => {

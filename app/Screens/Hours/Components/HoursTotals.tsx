@@ -71,7 +71,7 @@ export function HoursTotals({
         overtimeMinutes={projected.overtimeMinutes - confirmed.overtimeMinutes}
         payText={
           projected.paidMinutes > confirmed.paidMinutes
-            ? formatGross(projected, 'projected')
+            ? formatGross(projected, 'projected\u00a0total')
             : undefined
         }
       />
