@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+const CONTROL_ROLES = /^(button|radio|checkbox)$/;
+
 let actionCount = 0;
 
 /** Returns how many taps and filled fields `runFlow` takes. */
@@ -11,7 +13,9 @@ export async function countActions(runFlow: () => Promise<void>) {
 
 /** Finds a button or chip. A sheet renders last, so its control wins over one behind it. */
 export async function findControl(name: string | RegExp) {
-  return (await screen.findAllByRole(/^(button|radio|checkbox)$/, { name })).at(-1)!;
+  // A pending render can unmount the match before this resolves, so the query runs again.
+  await screen.findAllByRole(CONTROL_ROLES, { name });
+  return screen.getAllByRole(CONTROL_ROLES, { name }).at(-1)!;
 }
 
 export async function pressControl(name: string | RegExp) {
