@@ -45,6 +45,8 @@ export class AppPage {
   }
 
   async expectAccessible() {
+    // Otherwise axe can measure contrast in the middle of a fade.
+    await this.page.addStyleTag({ content: '* { animation-duration: 0s !important }' });
     const { violations } = await new AxeBuilder({ page: this.page })
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
       // Calendar cells show abbreviations, which their accessible names spell out.
