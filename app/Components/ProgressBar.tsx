@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ACCENT_COLOR, RADIUS } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
+import { getTintColor } from '@Utils/colors';
 
 interface ProgressBarProps {
   /** From 0 to 1; larger values fill the bar. */
@@ -23,6 +24,10 @@ export function ProgressBar({ fraction, color = ACCENT_COLOR }: ProgressBarProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.border },
+  track: {
+    height: 8,
+    borderRadius: RADIUS.round,
+    backgroundColor: getTintColor(colors.secondaryText),
+  },
   fill: { height: '100%', borderRadius: RADIUS.round },
 }));

@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 
-import { AddButton } from '@Components/AddButton';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { UnreadableRecordsBanner } from '@Components/UnreadableRecordsBanner';
@@ -10,6 +9,7 @@ import { ConflictBanner } from '@Screens/Workouts/Components/ConflictBanner';
 import { shiftCollection } from '@Services/Storage/collections/scheduleCollections';
 import type { TabParams } from '@Types/routes';
 
+import { AddButton } from './Components/AddButton';
 import { CalendarActions } from './Components/CalendarActions';
 import { CalendarPager } from './Components/CalendarPager';
 import { DayAgenda } from './Components/DayAgenda';

@@ -40,3 +40,14 @@ test('shows three upcoming sessions until Show more is pressed', async () => {
 
   expect(screen.getAllByText('Upper body')).toHaveLength(4);
 });
+
+test('adds a workout while others are upcoming', async () => {
+  await renderApp({
+    records: buildSessionSaves([buildSession({ scheduledAt: '2027-03-02T18:00' })]),
+  });
+  await openTab('Workouts');
+
+  await pressControl('Add a workout');
+
+  expect(screen.getByRole('heading', { name: 'New workout' })).toBeOnTheScreen();
+});

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AddButton } from '@Components/AddButton';
 import { AssistantButton } from '@Components/AssistantButton';
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
@@ -8,7 +7,6 @@ import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import { SessionCard } from '@Components/SessionCard';
-import { useToday } from '@Hooks/useDeviceState';
 import { useSessions } from '@Hooks/useSessions';
 
 import { ConflictBanner } from './Components/ConflictBanner';
@@ -19,7 +17,6 @@ const HISTORY_SESSION_COUNT = 3;
 
 export function WorkoutsScreen(): React.ReactNode {
   const { navigate } = useNavigation();
-  const today = useToday();
   const sessions = useSessions();
   const unfinishedSession = sessions.getUnfinished();
   const finishedSessions = sessions.listLatestFinished(HISTORY_SESSION_COUNT);
@@ -37,7 +34,6 @@ export function WorkoutsScreen(): React.ReactNode {
           />
         </>
       }
-      floatingAction={<AddButton date={today} />}
     >
       <ConflictBanner />
       {unfinishedSession && <SessionCard session={unfinishedSession} />}

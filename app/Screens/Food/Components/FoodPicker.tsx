@@ -22,8 +22,8 @@ const LIST_CHOICES = buildChoices({ recentOptions: 'Recent', savedOptions: 'My f
 const EMPTY_STATES = {
   recentOptions: {
     icon: 'restaurant-outline',
-    title: 'What did you eat?',
-    message: 'Search for a food. Next time, it will be here to add with one tap.',
+    title: 'Search for a food',
+    message: 'Foods you log show up here, to add again with one tap.',
   },
   savedOptions: {
     icon: 'book-outline',

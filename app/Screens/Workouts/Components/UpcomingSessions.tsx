@@ -16,6 +16,7 @@ export function UpcomingSessions(): React.ReactNode {
   const today = useToday();
   const sessions = useSessions().listUpcoming(today);
   const [visibleCount, setVisibleCount] = useState(INITIAL_SESSION_COUNT);
+  const openEditor = (): void => navigate('SessionEditor', { date: today });
 
   if (sessions.length === 0) {
     return (
@@ -24,17 +25,16 @@ export function UpcomingSessions(): React.ReactNode {
         title="No workouts coming up"
         message="Build and log your own, always free."
       >
-        <Button
-          variant="secondary"
-          label="Add a workout"
-          onPress={() => navigate('SessionEditor', { date: today })}
-        />
+        <Button variant="secondary" label="Add a workout" onPress={openEditor} />
       </EmptyState>
     );
   }
 
   return (
-    <Section title="Upcoming">
+    <Section
+      title="Upcoming"
+      accessory={<Button variant="text" label="Add a workout" onPress={openEditor} />}
+    >
       {sessions.slice(0, visibleCount).map((session) => (
         <SessionCard key={session.id} session={session} />
       ))}

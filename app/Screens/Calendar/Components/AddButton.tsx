@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/Theme';
 import { createThemedStyles } from '@Hooks/useTheme';
 import type { IsoDate } from '@Utils/dates';
 
 import { AddSheet } from './AddSheet';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
-/** The floating "+" of the tab screens. New entries go to `date`, the day on screen. */
+/** The floating "+". New entries go to `date`, the day on screen. */
 export function AddButton({ date }: { date: IsoDate }): React.ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);

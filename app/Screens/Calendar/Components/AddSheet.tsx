@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/Caption';
+import { Card } from '@Components/Card';
+import { IconTile } from '@Components/IconTile';
+import { Column, Row } from '@Components/Layout';
+import { Sheet } from '@Components/Sheet';
+import { Touchable } from '@Components/Touchable';
 import { CATEGORY_COLORS, WORKPLACE_COLORS } from '@Constants/ItemColors';
 import { useFormatters } from '@Hooks/useDeviceState';
 import type { IconName } from '@Types/icons';
 import type { IsoDate } from '@Utils/dates';
-
-import { AppText } from './AppText';
-import { Caption } from './Caption';
-import { Card } from './Card';
-import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
-import { Sheet } from './Sheet';
-import { Touchable } from './Touchable';
 
 interface AddOption {
   title: string;
