@@ -105,10 +105,11 @@ export function listPersonalRecords(
     );
     return METRICS_BY_MEASURE[getExercise(exerciseId).measure].flatMap((metric) => {
       const value = calculateMetric(metric, sets);
-      const previousValue = Math.max(
-        ...earlierResults.map((result) => calculateMetric(metric, result.sets)),
-      );
-      const isRecord = previousValue > 0 && value > previousValue + RECORD_TOLERANCE;
+      const calculateValue = (result: ExerciseResult): number =>
+        calculateMetric(metric, result.sets);
+      const isRecord =
+        earlierResults.every((result) => value > calculateValue(result) + RECORD_TOLERANCE) &&
+        earlierResults.some((result) => calculateValue(result) > 0);
       return isRecord ? { exerciseId, metric, value } : [];
     });
   });
