@@ -20,6 +20,8 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export type WeightUnit = NonNullable<Preferences['weightUnit']>;
 export type VolumeUnit = NonNullable<Preferences['volumeUnit']>;
 
+export const WEIGHT_UNIT_LABELS: Record<WeightUnit, string> = { kg: 'Kilograms', lb: 'Pounds' };
+
 export const DEFAULT_PREFERENCES: Preferences = {
   id: PREFERENCES_ID,
   hasOnboarded: false,

@@ -1,12 +1,13 @@
 import { ChoiceRow } from '@Components/ChoiceRow';
 import { buildChoices } from '@Components/Fields/ChoiceField';
 import { Section } from '@Components/Section';
+import { WEIGHT_UNIT_LABELS } from '@Domain/Preferences/preferences';
 import { useFormatters, useToday } from '@Hooks/useDeviceState';
 import { usePreferences, useUpdatePreferences } from '@Hooks/usePreferences';
 import { getWeekday, getWeekRange, listDatesInRange } from '@Utils/dates';
 
 const THEME_CHOICES = buildChoices({ system: 'System', light: 'Light', dark: 'Dark' });
-const WEIGHT_CHOICES = buildChoices({ kg: 'Kilograms', lb: 'Pounds' });
+const WEIGHT_CHOICES = buildChoices(WEIGHT_UNIT_LABELS);
 const VOLUME_CHOICES = buildChoices({ ml: 'Milliliters', flOz: 'Fluid ounces' });
 
 export function PreferenceSection(): React.ReactNode {

@@ -2,9 +2,10 @@ import { buildChoices, ChoiceField } from '@Components/Fields/ChoiceField';
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import { SwitchRow } from '@Components/SwitchRow';
+import { WEIGHT_UNIT_LABELS } from '@Domain/Preferences/preferences';
 import { usePreferences, useUpdatePreferences } from '@Hooks/usePreferences';
 
-const UNIT_CHOICES = buildChoices({ kg: 'Kilograms', lb: 'Pounds' });
+const UNIT_CHOICES = buildChoices(WEIGHT_UNIT_LABELS);
 
 interface PlayerOptionsSheetProps {
   onReset(): void;
